@@ -1,0 +1,22 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+// A zone far from UTC and off the hour exposes any use of the machine's own zone.
+process.env.TZ = 'Pacific/Chatham';
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
+  test: {
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'rules',
+          include: ['{core,src}/**/*.test.ts'],
+          setupFiles: ['core/test/seedProperties.ts'],
+          testTimeout: 60_000,
+        },
+      },
+    ],
+  },
+});
