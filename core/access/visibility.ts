@@ -1,0 +1,93 @@
+import { holdsTime } from '../appointments/transitions';
+import type { Id } from '../ids';
+import { groupRows, listRows, type Changes, type Removal, type TableRow } from '../rows/changes';
+import type { RowReader } from '../rows/reader';
+import type { Appointment, Busy, Placed, Practitioner } from '../rows/tables';
+
+export type Viewer = Pick<Practitioner, 'id' | 'role' | 'branchIds'>;
+
+/** Oneself, or for a manager anyone who shares a branch with them. */
+export function actsFor(viewer: Viewer, other: Viewer | undefined): boolean {
+  if (!other) return false;
+  if (other.id === viewer.id) return true;
+  return viewer.role === 'manager' && other.branchIds.some((id) => viewer.branchIds.includes(id));
+}
+
+/** Whether sessions and money of this practitioner at this branch are the viewer's to see. */
+export function oversees(viewer: Viewer, { practitionerId, branchId }: Placed): boolean {
+  if (practitionerId === viewer.id) return true;
+  return viewer.role === 'manager' && viewer.branchIds.includes(branchId);
+}
+
+/** The branches at which the viewer may act for a practitioner. */
+export function sharedBranchIds(viewer: Viewer, practitioner: Viewer): Id[] {
+  return practitioner.branchIds.filter((branchId) =>
+    oversees(viewer, { practitionerId: practitioner.id, branchId }),
+  );
+}
+
+export function seesClient(rows: RowReader, viewer: Viewer, clientId: Id): boolean {
+  const addedBy = rows.get('clients', clientId)?.createdBy;
+  return (
+    rows.where('attendance', 'clientId', clientId).some((record) => oversees(viewer, record)) ||
+    (!!addedBy && actsFor(viewer, rows.get('practitioners', addedBy)))
+  );
+}
+
+/** Who sees which row of their own business. */
+export function canSee(rows: RowReader, viewer: Viewer, { table, row }: TableRow): boolean {
+  switch (table) {
+    case 'businesses':
+    case 'branches':
+    case 'services':
+    case 'practitioners':
+      return true;
+    case 'trainings':
+    case 'badges':
+    case 'notifications':
+      return row.practitionerId === viewer.id;
+    case 'clients':
+      return seesClient(rows, viewer, row.id);
+    case 'specialPrices':
+    case 'packages':
+      return seesClient(rows, viewer, row.clientId);
+    case 'leaves':
+      return row.branchId === null
+        ? actsFor(viewer, rows.get('practitioners', row.practitionerId))
+        : oversees(viewer, { ...row, branchId: row.branchId });
+    case 'busy':
+      return (
+        !oversees(viewer, row) && actsFor(viewer, rows.get('practitioners', row.practitionerId))
+      );
+    default:
+      return oversees(viewer, row);
+  }
+}
+
+export function busyOf({ id, version, practitionerId, branchId, start, end }: Appointment): Busy {
+  return { id, version, practitionerId, branchId, start, end };
+}
+
+/**
+ * The written rows as one person may have them: a colleague's booking at another branch turns
+ * into Busy, or into the removal of Busy. `rows` must already include the changes. Removals pass
+ * as they are, since whoever holds the removed rows picks those.
+ */
+export function visibleChanges(rows: RowReader, viewer: Viewer, changes: Changes): Changes {
+  const shown: TableRow[] = [];
+  const removed: Removal[] = [...(changes.removed ?? [])];
+  for (const entry of listRows(changes)) {
+    if (canSee(rows, viewer, entry)) shown.push(entry);
+    else if (entry.table === 'appointments') {
+      const busy = { table: 'busy', row: busyOf(entry.row) } as const;
+      if (!canSee(rows, viewer, busy)) continue;
+      if (holdsTime(entry.row.status)) shown.push(busy);
+      else removed.push({ table: 'busy', id: entry.row.id, version: entry.row.version });
+    }
+  }
+  return {
+    ...groupRows(shown),
+    ...(removed.length > 0 && { removed }),
+    ...(changes.warnings && { warnings: changes.warnings }),
+  };
+}

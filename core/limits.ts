@@ -1,0 +1,31 @@
+/** Every stated limit on input, shared by the forms and the server. */
+export const limits = {
+  keyLength: 100,
+  nameLength: 120,
+  labelLength: 60,
+  reasonLength: 300,
+  notesLength: 5000,
+  phoneLength: 40,
+  emailLength: 254,
+  passwordLength: { min: 10, max: 200 },
+  /** In hundredths. */
+  amount: 99_999_999_999,
+  earliestYear: 2000,
+  latestYear: 2100,
+  bookingMonths: 3,
+  hourRangesPerWeek: 70,
+  leaveDays: 366,
+  overrideDays: 31,
+  repeatMonths: 12,
+  restoredOverrides: 4000,
+  notificationsRead: 500,
+  bufferMinutes: 240,
+  sessionsPerInvoice: 100,
+  sessionsPerPackage: 1000,
+  agendaRangeDays: 366,
+  reportYears: 5,
+  /** How long a queued command keeps the time at which it was made. */
+  queuedDays: 90,
+  /** How far back a phone's first load reaches. */
+  cachedMonths: 3,
+} as const;
