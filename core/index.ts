@@ -18,6 +18,7 @@ export * from './calendar/hoursAndLeave';
 export * from './calendar/obstacles';
 export * from './calendar/overrideSchemas';
 export * from './calendar/overrides';
+export * from './calendar/overrideUndo';
 export * from './clients/attendance';
 export * from './clients/clients';
 export * from './clients/matching';

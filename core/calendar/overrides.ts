@@ -4,15 +4,14 @@ import { refuse } from '../commands/refuse';
 import type { RuleContext } from '../commands/rule';
 import { derivedId, type Id } from '../ids';
 import { limits } from '../limits';
-import type { Changes } from '../rows/changes';
 import type { Draft } from '../rows/Draft';
 import type { RowReader } from '../rows/reader';
 import type { Branch, SlotOverride } from '../rows/tables';
 import { addDays, addMonths, daysBetween, type Day } from '../time/days';
 import { repeatDays, sameClockOn } from '../time/repeats';
 import {
+  contains,
   extentOf,
-  joinSpans,
   overlaps,
   spanOf,
   subtractSpans,
@@ -22,7 +21,7 @@ import {
 import { dayAt, daysOfSpan, isOnHalfHour } from '../time/zones';
 import { closeTime, comingSpan } from './clashes';
 import { readDiary } from './diary';
-import type { AddOverride, EditOverride, FreeTimeRange, RestoreOverrides } from './overrideSchemas';
+import type { AddOverride, EditOverride, FreeTimeRange } from './overrideSchemas';
 
 /** Whose time a command shapes, at which branches, by which wall clock. */
 interface Target {
@@ -79,18 +78,18 @@ function daysOfRepeat(context: RuleContext, first: Day, repeat: AddOverride['rep
 function lay(
   context: RuleContext,
   rows: Draft,
-  input: AddOverride,
+  input: AddOverride & { seriesId?: Id },
   target: Target,
   spans: Span[],
 ): void {
-  const { id: seriesId, kind, label, repeat = null } = input;
+  const { seriesId = input.id, kind, label, repeat = null } = input;
   const { practitionerId, branches } = target;
   if (kind === 'available' && branches.length > 1) {
     refuse('malformed', { problem: 'branchId: Available time is for one branch' });
   }
   const extent = extentOf(spans);
-  requireNewId(rows, 'slotOverrides', seriesId);
-  if (rows.where('slotOverrides', 'seriesId', seriesId).length > 0) refuse('idTaken');
+  requireNewId(rows, 'slotOverrides', input.id);
+  if (rows.where('slotOverrides', 'seriesId', input.id).length > 0) refuse('idTaken');
   const blocks = overridesWithin(rows, target, extent).filter((row) => row.kind === 'blocked');
   trim(rows, context.seed, blocks, spans);
 
@@ -105,7 +104,7 @@ function lay(
     })),
   );
   pieces.forEach(({ branchId, span }, index) => {
-    const id = index === 0 ? seriesId : derivedId(seriesId, branchId, span.start);
+    const id = index === 0 ? input.id : derivedId(input.id, branchId, span.start);
     const place = { practitionerId, branchId, ...timedOf(span) };
     rows.put('slotOverrides', { id, version: 0, ...place, kind, label, seriesId, repeat });
   });
@@ -132,38 +131,38 @@ export function addOverride(context: RuleContext, input: AddOverride): void {
   );
 }
 
-function laterInSeries(
-  rows: RowReader,
-  { seriesId, practitionerId, start }: SlotOverride,
-): SlotOverride[] {
+function seriesOf(rows: RowReader, { seriesId, practitionerId }: SlotOverride): SlotOverride[] {
   return rows
     .where('slotOverrides', 'seriesId', seriesId)
-    .filter((row) => row.practitionerId === practitionerId && row.end > start);
+    .filter((row) => row.practitionerId === practitionerId);
+}
+
+/** Frees the same clock times later in a row's series, or ends the series if none of its day is left. */
+function freeFollowing(rows: Draft, seed: string, row: SlotOverride, { span, zone }: Target): void {
+  const dayOf = ({ start }: SlotOverride): Day => dayAt(Date.parse(start), zone);
+  const series = seriesOf(rows, row).filter((other) => other.branchId === row.branchId);
+  const later = series.filter((other) => spanOf(other).start >= span.end);
+  const whole = series.every(
+    (other) => dayOf(other) !== dayOf(row) || contains(span, spanOf(other)),
+  );
+  const lead = daysBetween(dayOf(row), dayAt(span.start, zone));
+  const cuts = later.map((other) =>
+    whole ? spanOf(other) : sameClockOn(addDays(dayOf(other), lead), span, zone),
+  );
+  trim(rows, seed, later, cuts);
 }
 
 /** Free: trims or splits what is blocked in the range, and opens nothing else. */
 export function freeTime(context: RuleContext, input: FreeTimeRange): void {
   const target = targetOf(context, input);
-  const { span, zone } = target;
-  const dayOf = (row: SlotOverride): Day => dayAt(Date.parse(row.start), zone);
-  const hit = overridesWithin(context.rows, target, span).filter((row) => row.kind === input.kind);
-
-  closeTime(
-    context,
-    target.practitionerId,
-    input.following ? comingSpan(context.now) : span,
-    (rows) => {
-      for (const row of input.following ? hit : []) {
-        const later = laterInSeries(rows, row).filter(
-          (other) => other.branchId === row.branchId && other.start >= input.end,
-        );
-        const lead = daysBetween(dayOf(row), dayAt(span.start, zone));
-        const cuts = later.map((other) => sameClockOn(addDays(dayOf(other), lead), span, zone));
-        trim(rows, context.seed, later, joinSpans(cuts));
-      }
-      trim(rows, context.seed, hit, [span]);
-    },
+  const hit = overridesWithin(context.rows, target, target.span).filter(
+    (row) => row.kind === input.kind,
   );
+  const reach = input.following ? comingSpan(context.now) : target.span;
+  closeTime(context, target.practitionerId, reach, (rows) => {
+    if (input.following) for (const row of hit) freeFollowing(rows, context.seed, row, target);
+    trim(rows, context.seed, hit, [target.span]);
+  });
 }
 
 /** The rows that an edit replaces: this occurrence at every branch, and perhaps the later ones. */
@@ -172,19 +171,22 @@ export function occurrenceRows(
   override: SlotOverride,
   following: boolean,
 ): SlotOverride[] {
-  return laterInSeries(rows, override).filter((row) => following || row.start < override.end);
+  return seriesOf(rows, override).filter(
+    (row) => row.end > override.start && (following || row.start < override.end),
+  );
 }
 
 export function editOverride(context: RuleContext, input: EditOverride): void {
   const old = visible(context, 'slotOverrides', input.id);
-  const replacement: AddOverride = {
+  const keepsPattern = input.repeat === undefined;
+  const replacement = {
     ...input,
     id: input.newId,
     kind: old.kind,
     practitionerId: old.practitionerId,
     branchId: input.branchId ?? (old.kind === 'available' ? old.branchId : null),
     clockBranchId: old.branchId,
-    repeat: input.repeat === undefined && input.following ? old.repeat : input.repeat,
+    ...(keepsPattern && { seriesId: old.seriesId, repeat: old.repeat }),
   };
   const target = targetOf(context, replacement);
   const reachable = sharedBranchIds(context.actor, actingFor(context, old.practitionerId));
@@ -195,7 +197,7 @@ export function editOverride(context: RuleContext, input: EditOverride): void {
   const dayOf = ({ start }: { start: string }): Day => dayAt(Date.parse(start), target.zone);
   const shift = daysBetween(dayOf(old), dayOf(input));
   const days =
-    input.repeat === undefined && input.following
+    keepsPattern && input.following
       ? Array.from(new Set(replaced.map((row) => addDays(dayOf(row), shift)))).sort()
       : daysOfRepeat(context, dayOf(input), input.repeat);
   const spans = occurrences(target, days);
@@ -204,32 +206,4 @@ export function editOverride(context: RuleContext, input: EditOverride): void {
     for (const row of replaced) rows.remove('slotOverrides', row.id);
     lay(context, rows, replacement, target, spans);
   });
-}
-
-/** The command that takes back what one of the commands above changed. */
-export function undoOfOverrides(before: RowReader, changes: Changes): RestoreOverrides {
-  const ids = [
-    ...(changes.slotOverrides ?? []),
-    ...(changes.removed ?? []).filter(({ table }) => table === 'slotOverrides'),
-  ].map(({ id }) => id);
-  return {
-    remove: ids.filter((id) => !before.get('slotOverrides', id)),
-    restore: ids.flatMap((id) => before.get('slotOverrides', id) ?? []),
-  };
-}
-
-export function restoreOverrides(
-  context: RuleContext,
-  { remove, restore }: RestoreOverrides,
-): void {
-  const { rows } = context;
-  const present = [...remove, ...restore.map(({ id }) => id)].filter((id) =>
-    rows.get('slotOverrides', id),
-  );
-  for (const id of new Set(present))
-    rows.remove('slotOverrides', visible(context, 'slotOverrides', id).id);
-  for (const row of restore) {
-    actingAt(context, actingFor(context, row.practitionerId), row.branchId);
-    rows.put('slotOverrides', { ...row, version: 0 });
-  }
 }

@@ -7,6 +7,7 @@ import * as payments from '../billing/payments';
 import * as hours from '../calendar/hoursAndLeave';
 import * as overrides from '../calendar/overrides';
 import * as overrideSchemas from '../calendar/overrideSchemas';
+import { restoreOverrides } from '../calendar/overrideUndo';
 import * as clients from '../clients/clients';
 import { readNotifications, readNotificationsSchema } from '../notifications/notify';
 import { changeSettings, changeSettingsSchema } from '../profile/settings';
@@ -79,7 +80,7 @@ export const commands = {
   restoreOverrides: at(
     'POST /slot-overrides/restore',
     overrideSchemas.restoreOverridesSchema,
-    overrides.restoreOverrides,
+    restoreOverrides,
   ),
 
   changeSettings: at('PATCH /settings', changeSettingsSchema, changeSettings),
