@@ -24,6 +24,8 @@ export const limits = {
   sessionsPerPackage: 1000,
   agendaRangeDays: 366,
   reportYears: 5,
+  /** Rows on one page of a report's rows or invoices. */
+  reportRows: { usual: 50, max: 2000 },
   /** How long a queued command keeps the time at which it was made. */
   queuedDays: 90,
   /** How far back a phone's first load reaches. */
