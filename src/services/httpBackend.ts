@@ -10,7 +10,7 @@ import type { Backend, LiveListener, Reply } from './backend';
 
 const TIMEOUT_MS = 15_000;
 /** A page of a full load is large, and has to get through on a weak signal too. */
-const PULL_TIMEOUT_MS = 45_000;
+const PULL_TIMEOUT_MS = 30_000;
 
 function isObject(body: unknown): body is object {
   return typeof body === 'object' && body !== null;

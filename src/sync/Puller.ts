@@ -1,0 +1,71 @@
+import {
+  DAY_MS,
+  groupRows,
+  listRows,
+  type Changes,
+  type Clock,
+  type SyncPage,
+} from '@hourwell/core';
+import type { Connection } from './Connection';
+import type { Ledger } from './Ledger';
+
+/** Pulls only ever add rows. A fresh load now and then sheds those that have grown old. */
+export const RELOAD_AFTER_MS = 30 * DAY_MS;
+
+/** Gathers the pages of a pull, and goes on from the last one after an interruption. */
+export class Puller {
+  private pages: SyncPage[] = [];
+  private replies: Changes[] = [];
+
+  constructor(
+    private readonly connection: Connection,
+    private readonly ledger: Ledger,
+    private readonly clock: Clock,
+  ) {}
+
+  /** A reply that arrives between two pages may be newer than the load that will replace its rows. */
+  noteReply(changes: Changes): void {
+    if (this.pages.length > 0) this.replies.push(changes);
+  }
+
+  async pull(cursor = this.nextCursor()): Promise<'ok' | 'refused' | 'unreachable'> {
+    const reply = await this.connection.call((backend, token) => backend.pull(token, cursor));
+    const cursorIsUnknown = reply.kind === 'refused' && reply.status === 400 && cursor !== null;
+    if (cursorIsUnknown && this.pages.length === 0) return this.pull(null);
+    if (cursorIsUnknown || (reply.kind === 'ok' && reply.body.reset)) this.startOver();
+    if (reply.kind !== 'ok') return reply.kind;
+
+    const page = reply.body;
+    this.pages.push(page);
+    this.connection.status.setState({ offline: false, progress: page.progress ?? 1 });
+    if (page.more) return this.pull();
+    this.handOver(page);
+    return 'ok';
+  }
+
+  private nextCursor(): string | null {
+    const { cursor, loadedAt } = this.ledger.status.getState();
+    const isRecent = loadedAt !== null && this.clock() - loadedAt < RELOAD_AFTER_MS;
+    return this.pages.at(-1)?.cursor ?? (isRecent ? cursor : null);
+  }
+
+  private handOver({ cursor, version }: SyncPage): void {
+    const { pages } = this;
+    const parts = [...pages, ...this.replies];
+    this.startOver();
+    this.ledger.takePull({
+      ...groupRows(parts.flatMap(listRows)),
+      removed: parts.flatMap(({ removed }) => removed ?? []),
+      applied: pages.flatMap(({ applied }) => applied),
+      reset: pages.some(({ reset }) => reset),
+      more: false,
+      cursor,
+      version,
+    });
+  }
+
+  private startOver(): void {
+    this.pages = [];
+    this.replies = [];
+  }
+}
