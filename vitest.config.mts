@@ -12,7 +12,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'rules',
-          include: ['{core,src}/**/*.test.ts'],
+          include: ['{core,src,test/sync}/**/*.test.ts'],
           setupFiles: ['core/test/seedProperties.ts'],
           testTimeout: 60_000,
         },

@@ -17,6 +17,7 @@ import {
 export function makePractice({
   zone = 'Europe/Berlin',
   now = '2027-01-10T07:00:00Z',
+  onCommit = undefined,
   ...terms
 } = {}) {
   let version = 0;
@@ -69,6 +70,7 @@ export function makePractice({
     lastInvoice = numbered.lastNumber;
     const changes = stampChanges(numbered.changes, ++version);
     rows.merge(changes);
+    onCommit?.(changes);
     return { ok: true, changes };
   }
 
@@ -83,6 +85,7 @@ export function makePractice({
     main,
     annex,
     newId,
+    commit,
     now: Date.parse(now),
     me: person('Maya', 'practitioner', [main, annex]),
     colleague: person('Jonas', 'practitioner', [main]),

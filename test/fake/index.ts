@@ -1,0 +1,4 @@
+export { FakeNetwork } from './FakeNetwork';
+export { FAKE_CODE, FAKE_PASSWORD, FakeServer } from './FakeServer';
+export { makeFakeServices, signInOn } from './fakeServices';
+export { MemoryDatabase } from './MemoryDatabase';
