@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useStoreWithEqualityFn } from 'zustand/traditional';
 import type { LedgerView } from '@/sync/Ledger';
 import { markKey, type SyncState, type Unplaced } from '@/sync/marks';
+import { standingOf, type Standing } from '@/sync/replay';
 import { useAccount } from './useAccount';
 
 export function useQueue<Result>(selector: (view: LedgerView) => Result): Result {
@@ -28,6 +29,10 @@ export function useUnplacedAppointments(practitionerId: Id, span?: Span): Unplac
 /** How many changes the server has not confirmed, refused ones included. */
 export function useUnsentCount(): number {
   return useQueue(({ steps }) => steps.length);
+}
+
+export function useStandingCount(standing: Standing): number {
+  return useQueue(({ steps }) => steps.filter((step) => standingOf(step) === standing).length);
 }
 
 export function useOffline(): boolean {

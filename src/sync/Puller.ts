@@ -37,8 +37,11 @@ export class Puller {
 
     const page = reply.body;
     this.pages.push(page);
-    this.connection.status.setState({ offline: false, progress: page.progress ?? 1 });
-    if (page.more) return this.pull();
+    if (page.more) {
+      const progress = page.progress ?? 0;
+      this.connection.status.setState({ offline: false, retrying: false, progress });
+      return this.pull();
+    }
     this.handOver(page);
     return 'ok';
   }

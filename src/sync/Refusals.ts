@@ -85,9 +85,15 @@ export class Refusals {
     if (failed) this.ledger.drop([failed, ...this.waitingFor(key)]);
   }
 
-  markAsked(key: string): void {
+  /** The user wants to decide later, so none of the present refusals prompts again by itself. */
+  letWait(): void {
+    const unasked = this.ledger.queue.filter(({ refusal, asked }) => refusal && !asked);
+    this.ledger.replace(unasked.map((queued) => ({ ...queued, asked: true })));
+  }
+
+  askAgain(key: string): void {
     const failed = this.failed(key);
-    if (failed && !failed.asked) this.ledger.replace([{ ...failed, asked: true }]);
+    if (failed) this.ledger.replace([{ ...failed, asked: false }]);
   }
 
   private failed(key: string): Queued | undefined {

@@ -54,7 +54,7 @@ test('an interrupted first load shows its progress and goes on where it stopped'
   server.pageSize = 3;
   const phone = new TestPhone(makeFakeServices(server));
   phone.network.plan('pull', 'success', 'success');
-  phone.network.weather = () => 'networkFailure';
+  phone.network.weather = (route) => (route === 'pull' ? 'networkFailure' : 'success');
   await phone.signIn(server.practice.me);
   expect(phone.account.ledger.status.getState().loadedAt).toBeNull();
   expect(phone.account.connection.status.getState()).toMatchObject({
