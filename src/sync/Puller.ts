@@ -6,6 +6,7 @@ import {
   type Clock,
   type SyncPage,
 } from '@hourwell/core';
+import type { Reply } from '@/services/backend';
 import type { Connection } from './Connection';
 import type { Ledger } from './Ledger';
 
@@ -28,17 +29,16 @@ export class Puller {
     if (this.pages.length > 0) this.replies.push(changes);
   }
 
-  async pull(cursor = this.nextCursor()): Promise<'ok' | 'refused' | 'unreachable'> {
+  async pull(): Promise<Reply<unknown>['kind']> {
+    const cursor = this.nextCursor();
     const reply = await this.connection.call((backend, token) => backend.pull(token, cursor));
-    const cursorIsUnknown = reply.kind === 'refused' && reply.status === 400 && cursor !== null;
-    if (cursorIsUnknown && this.pages.length === 0) return this.pull(null);
-    if (cursorIsUnknown || (reply.kind === 'ok' && reply.body.reset)) this.startOver();
     if (reply.kind !== 'ok') return reply.kind;
 
     const page = reply.body;
+    if (page.reset) this.startOver();
     this.pages.push(page);
     if (page.more) {
-      const progress = page.progress ?? 0;
+      const progress = page.progress ?? 1;
       this.connection.status.setState({ offline: false, retrying: false, progress });
       return this.pull();
     }
