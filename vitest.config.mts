@@ -12,9 +12,21 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'rules',
-          include: ['{core,src,test/sync}/**/*.test.ts'],
+          include: ['{core,src,scripts,test/sync}/**/*.test.ts'],
           setupFiles: ['core/test/seedProperties.ts'],
           testTimeout: 60_000,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['{server,test/simulation}/**/*.test.ts'],
+          globalSetup: ['server/test/support/build.ts'],
+          setupFiles: ['core/test/seedProperties.ts'],
+          server: { deps: { external: [/server\/\.cache\//] } },
+          testTimeout: 90_000,
+          hookTimeout: 90_000,
         },
       },
     ],

@@ -64,10 +64,10 @@ export class SyncLoop {
     const pulled = await this.puller.pull();
     if (this.connection.closed) return;
 
-    // The pull has shown that the command did arrive, so the rest need not wait.
-    const overtaken = unanswered && unanswered !== this.nextToSend();
-    if (overtaken) void this.now();
-    const done = pulled === 'ok' && (!unanswered || overtaken);
+    // The pull may have shown that the command did arrive, or have freed one that was waiting.
+    const next = this.nextToSend();
+    if (next && next !== unanswered) void this.now();
+    const done = pulled === 'ok' && next !== unanswered;
     this.failures = done ? 0 : this.failures + 1;
     status.setState({ offline: pulled === 'unreachable', retrying: !done });
     if (pulled === 'ok') this.live.open();

@@ -21,13 +21,14 @@ export const refused = (why) => ({ kind: 'refused', status: httpStatusOf(why), r
  */
 export class FakeServer {
   pageSize = Infinity;
+  /** A cursor from another epoch gets a full load. */
+  epoch = 0;
   /** The commands that were applied, in order. */
   applied = [];
   /** Answers to other GETs by path: `(query, viewer) => body`. */
   answers = new Map();
 
   private version = 0;
-  private epoch = 0;
   private removals = [];
   private sessions = new Map();
   private passwords = new Map();

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { LONGEST_BACK_OFF_MS } from '@/sync/backOff';
 import { RELOAD_AFTER_MS } from '@/sync/Puller';
-import { FakeServer, makeFakeServices } from '../fake';
+import { FAKE_PASSWORD, FakeServer, makeFakeServices } from '../fake';
 import { TestPhone, signedInPhone } from './TestPhone';
 
 beforeEach(() => vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] }));
@@ -107,4 +107,26 @@ test('a cache that has only grown for a month is loaded afresh', async () => {
     loads: 2,
     loadedAt: practice.now,
   });
+});
+
+test('a phone that is ahead of a restored server goes back with it, and sends its queue', async () => {
+  const { practice, phone } = await signedInPhone();
+  phone.issue('editClient', { id: practice.client.id, name: 'Ayla Kaya' });
+  const [forgotten] = phone.issue('book', practice.booking('2027-01-11 10:00')).appointments;
+  await phone.sync();
+  await phone.setOnline(false);
+  phone.issue('complete', { id: forgotten.id });
+  const [unsent] = phone.issue('book', practice.booking('2027-01-11 12:00')).appointments;
+
+  const restored = new FakeServer();
+  restored.epoch++;
+  restored.signIn(practice.me.email, FAKE_PASSWORD);
+  phone.services.backend = makeFakeServices(restored).backend;
+  await phone.restart();
+  await phone.sync();
+
+  expect(phone.rows.get('clients', practice.client.id).name).toBe('Ayla Demir');
+  expect(phone.rows.get('appointments', forgotten.id)).toBeUndefined();
+  expect(restored.practice.rows.get('appointments', unsent.id)).toBeDefined();
+  expect(phone.queue).toEqual(['complete failed']);
 });
