@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { DialogHost } from '@/components/dialogs/DialogHost';
+import { SessionGate } from '@/components/sync/SessionGate';
+import { RootStack } from '@/navigation/RootStack';
+
+export { CrashScreen as ErrorBoundary } from '@/navigation/DeadEnds';
+
+export default function RootLayout(): ReactNode {
+  return (
+    <DialogHost>
+      <SessionGate>
+        <RootStack />
+      </SessionGate>
+    </DialogHost>
+  );
+}

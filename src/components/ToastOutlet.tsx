@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '@/lib/useAnnouncement';
+import { PaletteContext, corner, darkPalette, space, usePalette } from '@/theme';
+import { Appear } from './Appear';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { hideToast, useToast } from './toasts';
+
+/** Where the toast shows: above the focused page's footer, or at the top while a sheet is open. */
+export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { toast, serial } = useToast();
+  useAnnouncement(toast?.text);
+  if (!toast) return null;
+
+  const { text, tone, action } = toast;
+  const backgroundColor = palette.scheme === 'light' ? palette.ink : palette.line;
+  return (
+    <View style={[styles.outlet, style]}>
+      <PaletteContext value={darkPalette}>
+        <Appear
+          key={serial}
+          role="status"
+          rise={space.sm}
+          style={[styles.toast, { backgroundColor }]}
+        >
+          {tone === 'error' && <Icon name="warning-outline" tone="danger" />}
+          {tone === 'success' && <Icon name="checkmark-circle-outline" tone="success" />}
+          <AppText kind="label" style={styles.text}>
+            {text}
+          </AppText>
+          {action && (
+            <Button
+              kind="quiet"
+              label={action.label}
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+              style={styles.action}
+            />
+          )}
+          <IconButton
+            kind="plain"
+            icon="close"
+            label={t('common.hideMessage')}
+            onPress={hideToast}
+          />
+        </Appear>
+      </PaletteContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outlet: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: 480,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md,
+    borderRadius: corner.md,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.24)',
+  },
+  text: { flex: 1, paddingVertical: space.md, paddingLeft: 6 },
+  action: { maxWidth: '45%', paddingRight: space.xs },
+});

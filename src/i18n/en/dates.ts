@@ -1,0 +1,32 @@
+export const dates = {
+  weekdays: {
+    long: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday',
+    short: 'Sun Mon Tue Wed Thu Fri Sat',
+  },
+  months: {
+    long: 'January February March April May June July August September October November December',
+    short: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
+  },
+  styles: {
+    short: '{{wd}} {{date}} {{mon}}',
+    shortYear: '{{wd}} {{date}} {{mon}} {{year}}',
+    long: '{{weekday}} {{date}} {{month}} {{year}}',
+    date: '{{date}} {{mon}}',
+    dateYear: '{{date}} {{mon}} {{year}}',
+    month: '{{month}}',
+    monthYear: '{{month}} {{year}}',
+    shortMonthYear: '{{mon}} {{year}}',
+  },
+  dayAndClock: '{{day}}, {{clock}}',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
+  hoursAndMinutes: '{{hours}} h {{minutes}}',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  justNow: 'just now',
+  ago: '{{span}} ago',
+  ahead: 'in {{span}}',
+} as const;

@@ -1,0 +1,10 @@
+export { common } from './common';
+export { dates } from './dates';
+export { fieldErrors, refusals, warnings } from './rules';
+export { method, moneyMark, status, statusInSentence } from './standing';
+export { places, shell } from './shell';
+export { system } from './system';
+export { auth } from './auth';
+export { sync } from './sync';
+export { earnings, invoiceStatus } from './earnings';
+export { reports } from './reports';
