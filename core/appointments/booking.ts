@@ -9,10 +9,10 @@ import type { AnyoneContext, RuleContext } from '../commands/rule';
 import { idField, instantField } from '../fields';
 import type { Id } from '../ids';
 import type { RowReader } from '../rows/reader';
-import type { Appointment, Service } from '../rows/tables';
+import type { Appointment, Placed, Service } from '../rows/tables';
 import { toInstant, type Instant } from '../time/clock';
 import { MINUTE_MS } from '../time/days';
-import { spanOf, timedOf, type Span } from '../time/spans';
+import { spanOf, timedOf, type Span, type Timed } from '../time/spans';
 import { dayAt, daysOfSpan, isOnHalfHour } from '../time/zones';
 import { priceAfterMove, priceOn } from './price';
 import { advance, appointmentFor, onAppointmentSchema, record } from './record';
@@ -50,7 +50,7 @@ export function enforce(context: AnyoneContext, check: TimeCheck): void {
   context.warnings.push(...check.warnings);
 }
 
-export function deskOf(rows: RowReader, { practitionerId, branchId }: Appointment): Desk {
+export function deskOf(rows: RowReader, { practitionerId, branchId }: Placed): Desk {
   return { practitionerId, branch: existing(rows, 'branches', branchId) };
 }
 
@@ -114,7 +114,7 @@ export function book(context: RuleContext, input: z.output<typeof bookSchema>): 
 export const moveSchema = onAppointmentSchema.extend({ start: instantField });
 
 /** Where an appointment would lie if it started at another time. It keeps its booked length. */
-export function spanFrom(appointment: Appointment, start: number): Span {
+export function spanFrom(appointment: Timed, start: number): Span {
   const old = spanOf(appointment);
   return { start, end: start + old.end - old.start };
 }

@@ -1,8 +1,10 @@
+import { deskOf } from '../appointments/booking';
 import type { Id } from '../ids';
 import type { RowReader } from '../rows/reader';
+import type { Business, Placed } from '../rows/tables';
 import { DAY_MINUTES, SLOT_MINUTES } from '../time/clock';
 import { MINUTE_MS, addDays, daysBetween, eachDay, includesDay, type Day } from '../time/days';
-import type { Span } from '../time/spans';
+import { spanOf, type Span, type Timed } from '../time/spans';
 import { dayAt, minuteAt, timeAt } from '../time/zones';
 import { readDiary, type Desk } from './diary';
 import { bookingWindow, closeNeighbours, holderOf, isOpen } from './obstacles';
@@ -14,6 +16,18 @@ export interface TimeSearch extends Desk {
   now: number;
   /** The appointment being moved, whose own time counts as free. */
   movingId?: Id;
+}
+
+/** The search for another time for a session, which keeps its desk and its length. */
+export function searchFor(
+  rows: RowReader,
+  session: Placed & Timed & { id: Id },
+  { bufferMinutes }: Pick<Business, 'bufferMinutes'>,
+  now: number,
+): TimeSearch {
+  const { start, end } = spanOf(session);
+  const durationMin = (end - start) / MINUTE_MS;
+  return { ...deskOf(rows, session), durationMin, bufferMinutes, now, movingId: session.id };
 }
 
 export interface FreeTime extends Span {
@@ -56,6 +70,7 @@ export function nearestFreeTimes(
   search: TimeSearch,
   wanted: number,
   count: number,
+  suits: (time: FreeTime) => boolean = () => true,
 ): FreeTime[] {
   const zone = search.branch.timezone;
   const wantedDay = dayAt(wanted, zone);
@@ -70,7 +85,9 @@ export function nearestFreeTimes(
   for (const day of days) {
     const worst = best[count - 1];
     if (worst && cost(worst) <= dayCost(day)) break;
-    const others = comingTimesOn(rows, search, day).filter((time) => time.start !== wanted);
+    const others = comingTimesOn(rows, search, day).filter(
+      (time) => time.start !== wanted && suits(time),
+    );
     best = [...best, ...others].sort((a, b) => cost(a) - cost(b)).slice(0, count);
   }
   return best;
