@@ -12,7 +12,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'rules',
-          include: ['{core,src,scripts,test/sync}/**/*.test.ts'],
+          include: ['{core,src,scripts,dev/sample,test/sync}/**/*.test.ts'],
           setupFiles: ['core/test/seedProperties.ts'],
           testTimeout: 60_000,
         },
@@ -21,7 +21,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'server',
-          include: ['{server,test/simulation}/**/*.test.ts'],
+          include: ['{server,test/reports,test/simulation}/**/*.test.ts'],
           globalSetup: ['server/test/support/build.ts'],
           setupFiles: ['core/test/seedProperties.ts'],
           server: { deps: { external: [/server\/\.cache\//] } },

@@ -4,6 +4,7 @@ export const refusals = {
   codeInvalid: [400, 'That code is wrong or has expired. Ask for a new one.'],
 
   notSignedIn: [401, 'Please sign in again.'],
+  platformKeyInvalid: [401, 'The platform key is missing, wrong or has been replaced.'],
   accountUnknown: [401, 'Account not defined in your business'],
   wrongPassword: [401, 'That password is wrong. Try again, or choose Forgot password.'],
   passwordNotSet: [401, 'You have no password yet. Choose Set a password to get a code by e-mail.'],
@@ -11,6 +12,7 @@ export const refusals = {
   notPermitted: [403, 'You cannot act for that practitioner at that branch.'],
   addPaymentForbidden: [403, 'Your business does not allow adding payments.'],
   deletePaymentForbidden: [403, 'Your business does not allow deleting payments.'],
+  otherBusiness: [403, 'key: This platform key belongs to the business {{key}}.'],
 
   notFound: [404, 'That {{thing}} does not exist, or is not yours to see.'],
 
@@ -45,6 +47,9 @@ export const refusals = {
   overpayment: [409, 'That is more than the {{amount}} still owed.'],
   paidInFuture: [409, 'A payment cannot be dated later than today.'],
   packageInUse: [409, '{{used}} sessions of this package are used, so it cannot change that way.'],
+  emailTaken: [409, '{{field}}: That address has an account at another business.'],
+  keyChanged: [409, '{{field}}: The practitioner with this address has the key {{key}}. Keep it.'],
+  fixedByBookings: [409, '{{field}}: Bookings were made with {{value}}, so it cannot change.'],
   keyReused: [409, 'That Idempotency-Key was already used for a different request.'],
 
   tooLarge: [413, 'The request is too large.'],
