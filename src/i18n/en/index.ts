@@ -8,3 +8,6 @@ export { auth } from './auth';
 export { sync } from './sync';
 export { earnings, invoiceStatus } from './earnings';
 export { reports } from './reports';
+export { agenda } from './agenda';
+export { blocking } from './blocking';
+export { booking, timePicker } from './booking';
