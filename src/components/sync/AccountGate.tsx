@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/stores/useAccount';
 import { useSession } from '@/stores/useSession';
+import { ConflictPrompt } from './ConflictPrompt';
 import { FirstLoadScreen } from './FirstLoadScreen';
 
 interface GateProps {
@@ -17,5 +18,10 @@ export function AccountGate({ children }: GateProps): ReactNode {
 function LoadGate({ children }: GateProps): ReactNode {
   const loaded = useStore(useAccount().ledger.status, ({ loadedAt }) => loadedAt !== null);
   if (!loaded) return <FirstLoadScreen />;
-  return children;
+  return (
+    <>
+      {children}
+      <ConflictPrompt />
+    </>
+  );
 }

@@ -53,9 +53,8 @@ export const sync = {
     offlineText: 'The first load needs a connection. It goes on by itself when there is one.',
   },
   conflict: {
-    title: 'Choose a new time',
     later: 'Decide later',
-    mended: 'Now on {{when}}',
+    notFreeYet: 'That time is free only once your other changes have synced.',
   },
   unsent: {
     refused: 'Needs your attention',
