@@ -107,6 +107,6 @@ export interface InvoicesPage extends Paged {
 }
 
 /** A row's place in a list. Lists run from the greatest to the least. */
-export function placeInList(at: Instant, id: Id): string {
-  return `${at}_${id}`;
+export function placeInList({ day, at, id }: Pick<ReportRow, 'day' | 'at' | 'id'>): string {
+  return `${day}_${at}_${id}`;
 }

@@ -19,8 +19,8 @@ function datedIn<T extends 'invoices' | 'payments'>(
   );
 }
 
-export function placeOfInvoice({ issuedAt, id }: Invoice): string {
-  return placeInList(issuedAt, id);
+export function placeOfInvoice({ day, issuedAt, id }: Invoice): string {
+  return placeInList({ day, at: issuedAt, id });
 }
 
 /** The period's invoices among these rows, newest first, voided ones too. */

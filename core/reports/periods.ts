@@ -41,17 +41,20 @@ export function lastReportDay(from: Day): Day {
   return addDays(addMonths(from, limits.reportYears * 12), -1);
 }
 
+/** The month, quarter or year that holds the day. */
+export function monthsAround(kind: keyof typeof monthsIn, day: Day): Period {
+  const from = addMonths(startOfMonth(day), -(monthIndexOf(day) % monthsIn[kind]));
+  return { kind, from, to: addDays(addMonths(from, monthsIn[kind]), -1) };
+}
+
 export function periodAround(
   kind: Exclude<PeriodKind, 'custom'>,
   day: Day,
   weekStartsOn: number,
 ): Period {
-  if (kind === 'week') {
-    const from = startOfWeek(day, weekStartsOn);
-    return { kind, from, to: addDays(from, 6) };
-  }
-  const from = addMonths(startOfMonth(day), -(monthIndexOf(day) % monthsIn[kind]));
-  return { kind, from, to: addDays(addMonths(from, monthsIn[kind]), -1) };
+  if (kind !== 'week') return monthsAround(kind, day);
+  const from = startOfWeek(day, weekStartsOn);
+  return { kind, from, to: addDays(from, 6) };
 }
 
 /** Moves a day by the range's length: in months if it is made of whole months, or else in days. */

@@ -58,11 +58,11 @@ const filter = {
 };
 
 const paging = {
-  /** The `next` of the page before: its last row's instant and id. */
+  /** The `next` of the page before: its last row's day, instant and id. */
   after: z
     .string()
     .transform((text) => text.split('_'))
-    .pipe(z.tuple([instantField, idField], 'Give the `next` of the page before'))
+    .pipe(z.tuple([dayField, instantField, idField], 'Give the `next` of the page before'))
     .optional(),
   limit: z.coerce.number().int().min(1).max(limits.reportRows.max).default(limits.reportRows.usual),
 };
