@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
-
-export default function ReportsRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <Page title={t('places.reports')} />;
-}
+export { ReportsScreen as default } from '@/components/reports/ReportsScreen';

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { Rect } from 'react-native-svg';
+import { spoken } from '@/lib/phrases';
+import { useMoney } from '@/lib/useMoney';
+import type { Bar } from '@/reports/revenueBars';
+import { TOUCH_TARGET, space, usePalette } from '@/theme';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+import { useCardWidth } from './ChartCard';
+import { useEntrance } from './useEntrance';
+
+const THICKNESS = 10;
+
+export function BarRow({ bar, onPress }: { bar: Bar; onPress: () => void }): ReactNode {
+  const palette = usePalette();
+  const width = useCardWidth();
+  const amount = useMoney()(bar.amount, 'whole');
+  const entrance = useEntrance();
+  const growing = useAnimatedStyle(() => ({ transform: [{ scaleX: entrance.get() }] }));
+  return (
+    <Touchable
+      label={spoken(bar.name, amount)}
+      onPress={onPress}
+      feedback="tint"
+      style={styles.row}
+    >
+      <View style={styles.words}>
+        <AppText kind="label" style={styles.name}>
+          {bar.name}
+        </AppText>
+        <AppText kind="mono">{amount}</AppText>
+      </View>
+      <Animated.View style={[styles.bar, growing]}>
+        <Svg width={width} height={THICKNESS}>
+          <Rect
+            width={(width * bar.length) / 100}
+            height={THICKNESS}
+            rx={3}
+            fill={palette.accent}
+          />
+        </Svg>
+      </Animated.View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_TARGET,
+    gap: space.xs,
+    marginHorizontal: -space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: 7,
+  },
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.md },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  bar: { transformOrigin: 'left' },
+});

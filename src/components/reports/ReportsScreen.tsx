@@ -1,0 +1,83 @@
+import { bases } from '@hourwell/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeScope } from '@/reports/names';
+import { useAccount } from '@/stores/useAccount';
+import { AppText } from '../AppText';
+import { Cluster } from '../Cluster';
+import { Page } from '../Page';
+import { Segments } from '../Segments';
+import { BarsCard } from './BarsCard';
+import { ChartColumn } from './ChartCard';
+import { Freshness, NoFigures } from './Freshness';
+import { Headline, OtherFigures } from './LeadingFigures';
+import { rowsOpener } from './openRows';
+import { OwedCard } from './OwedCard';
+import { PeriodPicker } from './PeriodPicker';
+import { Provisional } from './Provisional';
+import { ScopePickers } from './ScopePickers';
+import { ShareButton } from './ShareButton';
+import { StatusCard } from './StatusCard';
+import { UnbilledCard } from './UnbilledCard';
+import { useNames } from './useNames';
+import { useReport } from './useReport';
+import { useReportChoice } from './useReportChoice';
+import { WeeksCard } from './WeeksCard';
+
+export function ReportsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { sync } = useAccount();
+  const names = useNames();
+  const choosing = useReportChoice();
+  const { filter, basis, choose } = choosing;
+  const read = useReport(filter, basis);
+  const report = read.body ?? read.outgoing;
+  const updating = read.outgoing !== undefined;
+  const openRows = rowsOpener(filter);
+
+  return (
+    <Page
+      title={t('reports.title')}
+      subtitle={
+        updating ? t('reports.state.updating') : describeScope(names, filter, t('common.you'))
+      }
+      actions={<ShareButton filter={filter} read={read} />}
+      onRefresh={() => sync.now().then(read.reload)}
+    >
+      <ScopePickers choosing={choosing} />
+      <PeriodPicker choosing={choosing}>
+        {report && (
+          <Provisional when={updating}>
+            <Headline report={report} onOpen={openRows} />
+          </Provisional>
+        )}
+      </PeriodPicker>
+      <Freshness read={read} />
+      {report ? (
+        <Provisional when={updating}>
+          <OtherFigures report={report} onOpen={openRows} />
+          <ChartColumn>
+            <StatusCard report={report} onOpen={openRows} />
+            <Cluster spread>
+              <AppText role="heading" aria-level={2} kind="title">
+                {t('reports.revenue')}
+              </AppText>
+              <Segments
+                label={t('reports.filter.basis')}
+                options={bases.map((value) => ({ value, label: t(`reports.figures.${value}`) }))}
+                value={basis}
+                onChange={(value) => choose({ basis: value })}
+              />
+            </Cluster>
+            <BarsCard report={report} onOpen={openRows} />
+            <WeeksCard report={report} onOpen={openRows} />
+            <OwedCard report={report} onOpen={openRows} />
+            <UnbilledCard report={report} filter={filter} />
+          </ChartColumn>
+        </Provisional>
+      ) : (
+        <NoFigures read={read} />
+      )}
+    </Page>
+  );
+}
