@@ -34,7 +34,7 @@ const UNSTORABLE = /[\0\ud800-\udfff]/u;
 /** Trimmed text with one kind of line end. It may be empty. */
 export function textField(maxLength: number): z.ZodString {
   return z
-    .string()
+    .string({ error: ({ input }) => ((input ?? '') === '' ? fieldMessages.required : undefined) })
     .overwrite((text) => text.replace(/\r\n?/g, '\n').normalize('NFC').trim())
     .max(maxLength, `${fieldMessages.tooLong}: use at most ${maxLength} characters`)
     .refine((text) => !UNSTORABLE.test(text), fieldMessages.unreadableText);
