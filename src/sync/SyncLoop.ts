@@ -59,8 +59,10 @@ export class SyncLoop {
 
   private async sendAndPull(): Promise<void> {
     const { status } = this.connection;
-    clearTimeout(this.timer);
+    this.nextRoundIn(IDLE_PULL_MS);
     const unanswered = await this.sendQueue();
+    // On a dead signal the user should not have to sit through the pull's time-out as well.
+    if (unanswered && this.failures === 0) status.setState({ offline: true });
     const pulled = await this.puller.pull();
     if (this.connection.closed) return;
 
@@ -71,7 +73,12 @@ export class SyncLoop {
     this.failures = done ? 0 : this.failures + 1;
     status.setState({ offline: pulled === 'unreachable', retrying: !done });
     if (pulled === 'ok') this.live.open();
-    this.timer = setTimeout(() => void this.now(), done ? IDLE_PULL_MS : backOff(this.failures));
+    this.nextRoundIn(done ? IDLE_PULL_MS : backOff(this.failures));
+  }
+
+  private nextRoundIn(delay: number): void {
+    clearTimeout(this.timer);
+    if (!this.connection.closed) this.timer = setTimeout(() => void this.now(), delay);
   }
 
   private nextToSend(): Command | undefined {

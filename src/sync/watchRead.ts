@@ -56,13 +56,14 @@ export function watchRead<Body>(
       const answer = reads.remember(request, equal(body, reply.body) ? body : reply.body);
       state.setState({ ...answer, status: 'fresh', refusal: null });
     } else if (reply.kind === 'refused') {
-      state.setState({ status: 'failed', refusal: reply.refusal });
+      state.setState({ body: undefined, readAt: null, status: 'failed', refusal: reply.refusal });
     } else state.setState({ status: isOffline() ? 'offline' : 'failed', refusal: null });
   });
 
   function start(): () => void {
     void reads.recall<Body>(request).then((answer) => {
-      if (answer && state.getState().readAt === null) state.setState(answer);
+      const { readAt, refusal } = state.getState();
+      if (answer && readAt === null && !refusal) state.setState(answer);
     });
     void refresh();
     const stops = [
