@@ -48,8 +48,8 @@ export function FigureTile({
 
 /** A figure must not break across lines, so a long one claims a wider tile. */
 function roomFor(value: string): number {
-  const widestDigit = 12;
-  return value.length * widestDigit + 2 * (PADDING + 1);
+  const characterWidth = 11.5;
+  return value.length * characterWidth + 2 * (PADDING + 1);
 }
 
 const styles = StyleSheet.create({

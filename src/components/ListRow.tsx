@@ -43,23 +43,21 @@ export function RowContent({
         </View>
       )}
       {icon && !tile && <Icon name={icon} tone={danger ? 'danger' : 'soft'} />}
-      <View style={rowStyles.words}>
-        <View style={rowStyles.firstLine}>
-          <AppText tone={danger ? 'danger' : 'strong'} style={rowStyles.wrapping}>
-            {title}
-          </AppText>
-          {value ? (
-            <AppText tone="soft" style={rowStyles.wrapping}>
-              {value}
+      <View style={rowStyles.middle}>
+        <View style={[rowStyles.words, Boolean(detail ?? children) && rowStyles.yielding]}>
+          <AppText tone={danger ? 'danger' : 'strong'}>{title}</AppText>
+          {detail ? (
+            <AppText kind="caption" tone="soft">
+              {detail}
             </AppText>
           ) : null}
+          {children}
         </View>
-        {detail ? (
-          <AppText kind="caption" tone="soft">
-            {detail}
+        {value ? (
+          <AppText tone="soft" style={rowStyles.value}>
+            {value}
           </AppText>
         ) : null}
-        {children}
       </View>
       {trailing}
     </>
@@ -133,12 +131,15 @@ export const rowStyles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: corner.md,
   },
-  words: { flex: 1, gap: 2 },
-  firstLine: {
+  middle: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    alignItems: 'center',
     columnGap: space.md,
   },
-  wrapping: { flexShrink: 1 },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  // A long detail wraps beside the value instead of pushing it to a line of its own.
+  yielding: { flexBasis: '50%' },
+  value: { flexShrink: 1 },
 });

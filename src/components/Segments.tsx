@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 import { useHaptic } from '@/lib/useHaptic';
 import { TOUCH_TARGET, corner, paletteStyles, space } from '@/theme';
 import { AppText } from './AppText';
@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 
 /** With more than this, the segments give up their padding to fit a small phone. */
 const MOST_ROOMY = 3;
+const WRAPS_AT_SCALE = 1.3;
 
 interface SegmentsProps<Value extends OptionValue> extends OneOfProps<Value> {
   style?: StyleProp<ViewStyle>;
@@ -22,7 +23,8 @@ export function Segments<Value extends OptionValue>({
 }: SegmentsProps<Value>): ReactNode {
   const styles = useStyles();
   const haptic = useHaptic();
-  const roomy = options.length <= MOST_ROOMY;
+  const { fontScale } = useWindowDimensions();
+  const roomy = options.length <= MOST_ROOMY || fontScale >= WRAPS_AT_SCALE;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -67,6 +69,6 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: 'transparent',
     borderRadius: corner.pill,
   },
-  roomy: { paddingHorizontal: space.sm + 1 },
+  roomy: { paddingHorizontal: space.sm },
   chosen: { borderColor: palette.accent, backgroundColor: palette.card },
 }));

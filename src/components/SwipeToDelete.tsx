@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { paletteStyles, space, timing } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { SwipingContext } from './Touchable';
+import { PressLockContext } from './Touchable';
 
 const DELETES_AT = 80;
 const SLOP = 12;
@@ -49,10 +49,10 @@ export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps)
       )}
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={[styles.row, slid]}>
-          <SwipingContext value={swiping}>
+          <PressLockContext value={swiping}>
             <View style={styles.content}>{children}</View>
             <IconButton kind="plain" icon="trash-outline" label={label} onPress={onDelete} />
-          </SwipingContext>
+          </PressLockContext>
         </Animated.View>
       </GestureDetector>
     </View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAnnouncement } from '@/lib/useAnnouncement';
@@ -10,11 +10,19 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { hideToast, useToast } from './toasts';
 
+interface ToastOutletProps {
+  style: StyleProp<ViewStyle>;
+  /** Leaves out a toast that was showing before this outlet opened. */
+  onlyNew?: boolean;
+}
+
 /** Where the toast shows: above the focused page's footer, or at the top while a sheet is open. */
-export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
+export function ToastOutlet({ style, onlyNew }: ToastOutletProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { toast, serial } = useToast();
+  const { toast: latest, serial } = useToast();
+  const [serialAtMount] = useState(serial);
+  const toast = onlyNew && serial === serialAtMount ? null : latest;
   useAnnouncement(toast?.text);
   if (!toast) return null;
 

@@ -2,8 +2,8 @@ import { createContext, use, type ReactNode } from 'react';
 import { Pressable, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { paletteStyles } from '@/theme';
 
-/** True inside a row that is being swiped, so that letting go does not also press it. */
-export const SwipingContext = createContext(false);
+/** True where a press must not count: in a row being swiped, or a sheet that is sliding away. */
+export const PressLockContext = createContext(false);
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** What a screen reader says. */
@@ -25,14 +25,14 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactNode {
   const styles = useStyles();
-  const swiping = use(SwipingContext);
+  const locked = use(PressLockContext);
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
       onPress={() => {
-        if (!swiping) onPress();
+        if (!locked) onPress();
       }}
       style={({ pressed }) => [
         feedback === 'tint' && styles.clipped,

@@ -108,6 +108,6 @@ const useStyles = paletteStyles((palette) => ({
     borderRadius: corner.md,
   },
   hour: { backgroundColor: palette.raised },
-  half: { backgroundColor: palette.page },
+  half: { borderWidth: 1, borderColor: palette.raised },
   chosen: { backgroundColor: palette.accent },
 }));

@@ -27,9 +27,7 @@ export function PageFrame({ footer, children }: PageFrameProps): ReactNode {
       >
         <View style={styles.fill}>
           {children}
-          {focused && !underSheet && (
-            <ToastOutlet style={{ bottom: footer ? space.xs : space.lg }} />
-          )}
+          {focused && !underSheet && <ToastOutlet style={{ bottom: space.lg }} />}
         </View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
@@ -46,5 +44,8 @@ const useStyles = paletteStyles((palette) => ({
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
     paddingBottom: space.lg + space.xs,
+    // Fades out the content that scrolls under it.
+    boxShadow: `0 -6px 8px ${palette.page}`,
+    backgroundColor: palette.page,
   },
 }));

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/theme';
 import { Covered } from '../Covered';
 import { ToastOutlet } from '../ToastOutlet';
+import { PressLockContext } from '../Touchable';
 import { SheetPanel } from './SheetPanel';
 import { useSheetStack } from './sheetStack';
 
@@ -15,14 +16,11 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
     <>
       <Covered covered={open.some(({ props }) => !props.modeless)}>{children}</Covered>
       {sheets.map((sheet) => (
-        <SheetPanel
-          key={sheet.id}
-          sheet={sheet.props}
-          leaving={sheet.leaving}
-          onTop={sheet === topmost}
-        />
+        <PressLockContext key={sheet.id} value={sheet.leaving}>
+          <SheetPanel sheet={sheet.props} leaving={sheet.leaving} onTop={sheet === topmost} />
+        </PressLockContext>
       ))}
-      {topmost && <ToastOutlet style={{ top: insets.top + space.sm }} />}
+      {topmost && <ToastOutlet onlyNew style={{ top: insets.top + space.sm }} />}
     </>
   );
 }

@@ -1,8 +1,8 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '@/lib/useAndroidBack';
 import { useAnnouncement } from '@/lib/useAnnouncement';
 import { corner, paletteStyles, space, timing } from '@/theme';
@@ -23,7 +23,7 @@ export function SheetPanel({ sheet, leaving, onTop }: SheetPanelProps): ReactNod
   const { title, subtitle, footer, edited, modeless, onClose, onHeight, children } = sheet;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const window = useSafeAreaFrame();
+  const window = useWindowDimensions();
   const panel = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const dimness = useSharedValue(0);
@@ -51,7 +51,7 @@ export function SheetPanel({ sheet, leaving, onTop }: SheetPanelProps): ReactNod
       style={styles.layer}
     >
       {!modeless && (
-        <Animated.View style={[styles.scrim, dimmed]}>
+        <Animated.View style={[styles.scrim, leaving && styles.untouchable, dimmed]}>
           <Pressable
             accessible={false}
             tabIndex={-1}
@@ -72,6 +72,7 @@ export function SheetPanel({ sheet, leaving, onTop }: SheetPanelProps): ReactNod
           topInset={insets.top + space.xl}
           enablePanDownToClose={!edited}
           enableOverDrag={false}
+          overDragResistanceFactor={0}
           // Only the header drags, so that wheels and sideways lists inside keep their touches.
           enableContentPanningGesture={false}
           activeOffsetY={[-space.sm, space.sm]}
@@ -97,14 +98,13 @@ export function SheetPanel({ sheet, leaving, onTop }: SheetPanelProps): ReactNod
           </BottomSheetScrollView>
         </BottomSheet>
       </SheetContext>
-      {/* Catches the second half of a double tap, which would otherwise save twice. */}
-      {leaving && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs },
   panel: {
