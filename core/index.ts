@@ -11,6 +11,7 @@ export * from './appointments/transitions';
 export * from './billing/invoices';
 export * from './billing/packages';
 export * from './billing/payments';
+export * from './billing/takings';
 export * from './calendar/clashes';
 export * from './calendar/diary';
 export * from './calendar/freeTimes';

@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
-
-export default function RequestsRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <Page title={t('places.requests')} />;
-}
+export { RequestsScreen as default } from '@/components/requests/RequestsScreen';

@@ -11,3 +11,7 @@ export { reports } from './reports';
 export { agenda } from './agenda';
 export { blocking } from './blocking';
 export { booking, timePicker } from './booking';
+export { checklist, clashes } from './clashes';
+export { hours, leave } from './hours';
+export { contact, followUps, requests, tracking } from './tracking';
+export { invoices } from './invoices';

@@ -1,0 +1,68 @@
+import { clashOf, moneyMarkOf, type Appointment } from '@hourwell/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { describeMoneyMark } from '@/lib/describe';
+import { formatNearDay } from '@/lib/formatDays';
+import { formatClockRange } from '@/lib/formatTimes';
+import { dotted, spoken } from '@/lib/phrases';
+import { useToday } from '@/lib/useToday';
+import { useBusiness, useRows } from '@/stores/useRows';
+import { space } from '@/theme';
+import { ChoiceRow } from '../ChoiceRow';
+import { Cluster } from '../Cluster';
+import { ListRow } from '../ListRow';
+import { MoneyTag } from '../MoneyTag';
+import { StatusBadge } from '../StatusBadge';
+import { SyncMark } from '../sync/SyncMark';
+import { Tag } from '../Tag';
+import { useSessionNames } from './useSessionNames';
+
+interface AppointmentRowProps {
+  appointment: Appointment;
+  /** Leaves out the day, under a heading that gives it. */
+  undated?: boolean;
+  /** Makes the row a checkbox instead of a link to the appointment. */
+  choice?: { checked: boolean; onPress: () => void };
+}
+
+export function AppointmentRow({ appointment, undated, choice }: AppointmentRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { currency } = useBusiness();
+  const { id, day, status } = appointment;
+  const names = useSessionNames(appointment);
+  const today = useToday(names.zone);
+  const mark = useRows((rows) => moneyMarkOf(rows, appointment));
+  const clashes = useRows((rows) => clashOf(rows, appointment) !== null);
+  const value = formatClockRange(appointment, names.zone);
+  const detail = dotted(!undated && formatNearDay(day, today), names.what);
+
+  const row = {
+    title: names.client,
+    value,
+    detail,
+    label: spoken(
+      names.client,
+      value,
+      detail,
+      t(`status.${status}`),
+      mark && describeMoneyMark(mark, currency),
+      clashes && t('tracking.clashTag'),
+    ),
+    children: (
+      <Cluster style={styles.tags}>
+        <StatusBadge status={status} />
+        <MoneyTag mark={mark} />
+        {clashes && (
+          <Tag tone="warning" icon="alert-circle-outline" text={t('tracking.clashTag')} />
+        )}
+        <SyncMark table="appointments" id={id} />
+      </Cluster>
+    ),
+  };
+  if (choice) return <ChoiceRow role="checkbox" {...choice} {...row} />;
+  return <ListRow onPress={() => router.push(`/appointments/${id}`)} {...row} />;
+}
+
+const styles = StyleSheet.create({ tags: { gap: space.xs, paddingTop: space.xs } });
