@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
-
-export default function AgendaRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <Page title={t('places.agenda')} />;
-}
+export { AgendaScreen as default } from '@/components/agenda/AgendaScreen';

@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { DayPlan, Elsewhere } from '@/agenda/dayPlan';
+import type { GridStore } from '@/agenda/gridStore';
+import { withoutLeaveOn } from '@/agenda/leaveDay';
+import { formatDay, formatDayRange } from '@/lib/formatDays';
+import { formatClockRange } from '@/lib/formatTimes';
+import { dotted } from '@/lib/phrases';
+import { useServices } from '@/services/services';
+import { useSelection } from '@/stores/useSelection';
+//QA import { QuickActionsSheet } from '../appointments/QuickActionsSheet';
+import { Notice } from '../Notice';
+import { MenuSheet, type MenuItem } from '../sheets/MenuSheet';
+import { useAct } from '../sync/useAct';
+
+/** The sheet that a tap on closed time, or a hold on an appointment, has asked for. */
+export function GridPrompts({ store, plan }: { store: GridStore; plan: DayPlan }): ReactNode {
+  const prompt = useStore(store, (state) => state.prompt);
+  const onClose = (): void => store.setState({ prompt: null });
+  if (!prompt) return null;
+  if (prompt.kind === 'leave') return <LeaveMenu plan={plan} onClose={onClose} />;
+  if (prompt.kind === 'elsewhere')
+    return <ElsewhereMenu plan={plan} booking={prompt.booking} onClose={onClose} />;
+  return null; //QA2
+}
+
+interface MenuProps {
+  plan: DayPlan;
+  onClose: () => void;
+}
+
+function LeaveMenu({ plan: { day, leaves }, onClose }: MenuProps): ReactNode {
+  const { t } = useTranslation();
+  const { newId } = useServices();
+  const act = useAct();
+
+  function workOnDay(): void {
+    const { intents, undo } = withoutLeaveOn(day, leaves, newId);
+    act(intents, { done: t('agenda.leave.ended', { day: formatDay(day) }), undo: () => undo });
+  }
+
+  return (
+    <MenuSheet
+      title={t('agenda.time.leave')}
+      subtitle={leaves.map((leave) => dotted(leave.reason, formatDayRange(leave))).join('\n')}
+      onClose={onClose}
+      items={[
+        {
+          icon: 'lock-open-outline',
+          label: t('agenda.leave.work'),
+          detail: leaves.some(({ from, to }) => from < to)
+            ? t('agenda.leave.restStays')
+            : undefined,
+          disabled: leaves.length === 0,
+          onPress: workOnDay,
+        },
+        {
+          icon: 'airplane-outline',
+          label: t('agenda.leave.manage'),
+          onPress: () => router.navigate('/working-hours'),
+        },
+      ]}
+    >
+      <Notice tone="neutral" text={t('agenda.leave.why')} />
+    </MenuSheet>
+  );
+}
+
+function ElsewhereMenu({ plan, booking, onClose }: MenuProps & { booking: Elsewhere }): ReactNode {
+  const { t } = useTranslation();
+  const chooseBranch = useSelection((selection) => selection.chooseBranch);
+  const { key: id, known } = booking;
+  const there: MenuItem[] = known
+    ? [
+        {
+          icon: 'open-outline',
+          label: t('agenda.actions.open'),
+          onPress: () => router.navigate({ pathname: '/appointments/[id]', params: { id } }),
+        },
+        {
+          icon: 'business-outline',
+          label: t('agenda.actions.showBranch', { branch: known.branchName }),
+          onPress: () => chooseBranch(known.branchId),
+        },
+      ]
+    : [];
+  return (
+    <MenuSheet
+      title={known ? t('agenda.time.busyAt', { branch: known.branchName }) : t('agenda.time.busy')}
+      subtitle={dotted(
+        formatClockRange(booking, plan.zone),
+        known?.clientName ?? t('agenda.time.otherBranch'),
+      )}
+      onClose={onClose}
+      items={[
+        ...there,
+        {
+          icon: 'search-outline',
+          label: t('agenda.actions.findTime'),
+          onPress: () =>
+            router.navigate({ pathname: '/appointments/new', params: { day: plan.day } }),
+        },
+      ]}
+    />
+  );
+}

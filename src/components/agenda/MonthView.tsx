@@ -1,0 +1,151 @@
+import { addMonths, eachDay } from '@hourwell/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { firstOfMonth, monthAround, monthNumberOf, weeksAround } from '@/agenda/calendarPages';
+import { weekdaysFrom } from '@/agenda/draftWording';
+import { formatDay, weekdayName } from '@/lib/formatDays';
+import { useBusiness } from '@/stores/useRows';
+import { useSelection } from '@/stores/useSelection';
+import { paletteStyles, space } from '@/theme';
+import { AppText } from '../AppText';
+import { Cluster } from '../Cluster';
+import { IconButton } from '../IconButton';
+import { NARROW_TEXT_SCALE } from './gridMeasures';
+import { LoadMark } from './LoadMark';
+import { BookingCount, MonthDay } from './MonthDay';
+import { Pager } from './Pager';
+import { useDayLoads } from './useDayLoads';
+import type { CalendarProps } from './WeekStrip';
+
+export function MonthView({ day, today, onShapeDay }: CalendarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { weekStartsOn } = useBusiness();
+  const setDay = useSelection((selection) => selection.setDay);
+  const month = monthNumberOf(day);
+  const turn = (by: number): void =>
+    setDay(month + by === monthNumberOf(today) ? today : addMonths(day, by));
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <View style={styles.turns}>
+        <IconButton
+          kind="plain"
+          icon="chevron-back"
+          label={t('agenda.previousMonth')}
+          onPress={() => turn(-1)}
+        />
+        <AppText kind="strong">{formatDay(day, 'monthYear')}</AppText>
+        <IconButton
+          kind="plain"
+          icon="chevron-forward"
+          label={t('agenda.nextMonth')}
+          onPress={() => turn(1)}
+        />
+      </View>
+      <View aria-hidden style={styles.week}>
+        {weekdaysFrom(weekStartsOn).map((weekday) => (
+          <AppText
+            key={weekday}
+            kind="tiny"
+            tone="faint"
+            centered
+            maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+            style={styles.weekday}
+          >
+            {weekdayName(weekday, 'short')}
+          </AppText>
+        ))}
+      </View>
+      <Pager
+        page={month}
+        onTurn={turn}
+        renderPage={(number, current) => <Month {...{ number, current, today, onShapeDay }} />}
+      />
+      <Cluster aria-hidden style={styles.legend}>
+        <Key text={t('agenda.legend.sessions')}>
+          <BookingCount kind="sessions" />
+        </Key>
+        <Key text={t('status.pending')}>
+          <BookingCount kind="requests" />
+        </Key>
+        <Key text={t('agenda.legend.fullness')}>
+          <LoadMark standing="open" fullness={0.6} />
+        </Key>
+        <Key text={t('agenda.time.blocked')}>
+          <LoadMark standing="blocked" fullness={0} />
+        </Key>
+        <Key text={t('agenda.legend.leave')}>
+          <LoadMark standing="leave" fullness={0} />
+        </Key>
+      </Cluster>
+    </ScrollView>
+  );
+}
+
+function Key({ text, children }: { text: string; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.key}>
+      {children}
+      <AppText kind="caption" tone="soft">
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+interface MonthProps extends Omit<CalendarProps, 'day'> {
+  number: number;
+  current: boolean;
+}
+
+function Month({ number, current, today, onShapeDay }: MonthProps): ReactNode {
+  const styles = useStyles();
+  const { weekStartsOn } = useBusiness();
+  const first = firstOfMonth(number);
+  const loads = useDayLoads(monthAround(first));
+  const days = eachDay(weeksAround(first, weekStartsOn));
+  const weeks = Array.from({ length: days.length / 7 }, (_, week) =>
+    days.slice(week * 7, week * 7 + 7),
+  );
+
+  return (
+    <View style={styles.month}>
+      {weeks.map((week) => (
+        <View key={week[0]} style={styles.week}>
+          {week.map((day) => {
+            const load = loads.find((other) => other.day === day);
+            if (!load) return <View key={day} style={styles.otherMonth} />;
+            return (
+              <MonthDay
+                key={day}
+                load={load}
+                isToday={day === today}
+                focusable={current}
+                onShapeDay={onShapeDay}
+              />
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  content: { paddingBottom: space.xl },
+  turns: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: 6,
+  },
+  weekday: { flex: 1, paddingBottom: 6 },
+  month: { gap: 1, paddingVertical: 1, backgroundColor: palette.line },
+  week: { flexDirection: 'row', gap: 1 },
+  otherMonth: { flex: 1, backgroundColor: palette.page },
+  legend: { justifyContent: 'center', columnGap: space.lg, padding: space.lg },
+  key: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+}));

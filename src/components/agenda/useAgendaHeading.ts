@@ -1,0 +1,30 @@
+import type { Day } from '@hourwell/core';
+import { useTranslation } from 'react-i18next';
+import { monthAround } from '@/agenda/calendarPages';
+import { countPhrases, loadPhrases } from '@/agenda/loadWording';
+import { formatDay } from '@/lib/formatDays';
+import { dotted } from '@/lib/phrases';
+import type { AgendaView } from '@/stores/selectionStore';
+import { useDayLoads } from './useDayLoads';
+
+/** The title of a view, and the line that sums it up. */
+export function useAgendaHeading(
+  view: AgendaView,
+  day: Day,
+  today: Day,
+): { title: string; subtitle: string } {
+  const { t } = useTranslation();
+  const loads = useDayLoads(view === 'month' ? monthAround(day) : { from: day, to: day });
+  if (view === 'list') return { title: t('places.agenda'), subtitle: formatDay(today, 'long') };
+  if (view === 'month') {
+    return {
+      title: formatDay(day, 'month'),
+      subtitle: dotted(...countPhrases(loads)) || t('agenda.load.none'),
+    };
+  }
+  const year = day.slice(0, 4);
+  return {
+    title: formatDay(day),
+    subtitle: dotted(!today.startsWith(year) && year, ...loads.flatMap(loadPhrases)),
+  };
+}

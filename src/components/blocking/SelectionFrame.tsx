@@ -1,0 +1,80 @@
+import type { Span } from '@hourwell/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { scrollTo, useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { captionOfSpan } from '@/agenda/draftWording';
+import { offsetShowing } from '@/agenda/scrolling';
+import { frameOf } from '@/agenda/slots';
+import { corner, paletteStyles, space } from '@/theme';
+import { LANE_MARGIN, NARROW_TEXT_SCALE } from '../agenda/gridMeasures';
+import type { GridParts } from '../agenda/useGridHold';
+import { AppText } from '../AppText';
+import { SelectionHandle } from './SelectionHandle';
+
+/** The selected time on the grid, with its range in words and a handle at each end. */
+export function SelectionFrame(parts: GridParts): ReactNode {
+  const span = useStore(parts.store, ({ draft }) => draft?.span);
+  if (!span || frameOf(parts.scale, span).height === 0) return null;
+  return (
+    <>
+      <Outline span={span} {...parts} />
+      {span.start >= parts.plan.start && <SelectionHandle edge="start" span={span} {...parts} />}
+      {span.end <= parts.plan.end && <SelectionHandle edge="end" span={span} {...parts} />}
+    </>
+  );
+}
+
+function Outline({ span, plan, scale, scroll }: GridParts & { span: Span }): ReactNode {
+  const styles = useStyles();
+  const { view, offset, height: windowHeight, covered, dragging } = scroll;
+  const { top, height } = frameOf(scale, span);
+  const { slotHeight } = scale;
+
+  // Whenever the sheet or one of its fields would hide the selection, the grid brings it back.
+  useAnimatedReaction(
+    () => {
+      'worklet';
+      return covered.get() > 0 && !dragging.get() ? windowHeight.get() - covered.get() : 0;
+    },
+    (shown) => {
+      'worklet';
+      if (shown <= 0) return;
+      const wanted = offsetShowing({ top, height }, offset.get(), shown);
+      if (wanted !== offset.get()) scrollTo(view, 0, wanted, true);
+    },
+  );
+  const inView = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(0, Math.min(offset.get() - top, height - slotHeight)) }],
+  }));
+
+  return (
+    <View style={[styles.outline, { top, height: height + 1 }]}>
+      <Animated.View style={[styles.caption, inView]}>
+        <AppText kind="mono" tone="onAccent" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
+          {captionOfSpan(span, plan.zone)}
+        </AppText>
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  outline: {
+    position: 'absolute',
+    left: LANE_MARGIN - 2,
+    right: LANE_MARGIN - 2,
+    alignItems: 'flex-start',
+    overflow: 'hidden',
+    borderWidth: 2,
+    borderColor: palette.accent,
+    borderRadius: corner.sm + 2,
+    backgroundColor: `${palette.accent}24`,
+  },
+  caption: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderBottomRightRadius: corner.sm,
+    backgroundColor: palette.accent,
+  },
+}));
