@@ -12,9 +12,9 @@ import { useAccount } from '@/stores/useAccount';
 import { useBusiness } from '@/stores/useRows';
 import { useDesk, useSelection } from '@/stores/useSelection';
 import { space } from '@/theme';
-//AL import { AppointmentList } from '../appointments/AppointmentList';
-//RL import { RebookLine } from '../clashes/RebookLine';
-//FL import { FollowUpLine } from '../followUps/FollowUpLine';
+import { AppointmentList } from '../appointments/AppointmentList';
+import { RebookLine } from '../clashes/RebookLine';
+import { FollowUpLine } from '../followUps/FollowUpLine';
 import { IconButton } from '../IconButton';
 import { FixedPage } from '../Page';
 import { AgendaControls } from './AgendaControls';
@@ -76,8 +76,8 @@ export function AgendaScreen(): ReactNode {
             <View style={styles.week}>
               <WeekStrip day={day} today={today} onShapeDay={shapeDay} />
             </View>
-            {/*FL*/}
-            {/*RL*/}
+            <FollowUpLine />
+            <RebookLine />
             <NoHoursCard />
           </>
         )}
@@ -90,7 +90,7 @@ export function AgendaScreen(): ReactNode {
       </Folding>
       {view === 'day' && <DayView day={day} store={store} />}
       {view === 'month' && <MonthView day={day} today={today} onShapeDay={shapeDay} />}
-      {/*AL*/}
+      {view === 'list' && <AppointmentList />}
     </FixedPage>
   );
 }

@@ -10,7 +10,7 @@ import { formatClockRange } from '@/lib/formatTimes';
 import { dotted } from '@/lib/phrases';
 import { useServices } from '@/services/services';
 import { useSelection } from '@/stores/useSelection';
-//QA import { QuickActionsSheet } from '../appointments/QuickActionsSheet';
+import { QuickActionsSheet } from '../appointments/QuickActionsSheet';
 import { Notice } from '../Notice';
 import { MenuSheet, type MenuItem } from '../sheets/MenuSheet';
 import { useAct } from '../sync/useAct';
@@ -23,7 +23,7 @@ export function GridPrompts({ store, plan }: { store: GridStore; plan: DayPlan }
   if (prompt.kind === 'leave') return <LeaveMenu plan={plan} onClose={onClose} />;
   if (prompt.kind === 'elsewhere')
     return <ElsewhereMenu plan={plan} booking={prompt.booking} onClose={onClose} />;
-  return null; //QA2
+  return <QuickActionsSheet appointmentId={prompt.appointmentId} onClose={onClose} />;
 }
 
 interface MenuProps {

@@ -45,8 +45,8 @@ export class Finger {
   }
 
   async swipe(from: Target, by: Partial<Point>) {
-    await this.touch(from);
-    await this.moveBy(by);
+    if (!('x' in from)) await from.scrollIntoViewIfNeeded();
+    await this.brush(from, by);
     await this.release();
   }
 
@@ -56,9 +56,22 @@ export class Finger {
     await this.send('touchStart', await centreOf(target));
   }
 
-  /** Touches and stays for a long press. The page's own timer keeps it in step with the app's. */
+  /** Comes down already moving, so that a slow machine cannot make a hold of it, and stays down. */
+  async brush(from: Target, { x = 0, y = 0 }: Partial<Point>) {
+    this.taps++;
+    const start = await centreOf(from);
+    const halfWay = { x: start.x + x / 2, y: start.y + y / 2 };
+    await Promise.all([this.send('touchStart', start), this.send('touchMove', halfWay)]);
+    await this.moveBy({ x: x / 2, y: y / 2 });
+  }
+
   async lift(target: Target) {
     await this.touch(target);
+    await this.rest();
+  }
+
+  /** Stays for a long press. The page's own timer keeps it in step with the app's. */
+  async rest() {
     await this.page.evaluate((ms) => new Promise((done) => setTimeout(done, ms)), HOLD_MS);
   }
 

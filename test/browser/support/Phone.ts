@@ -114,7 +114,8 @@ export class Phone extends Finger {
     }
   }
 
-  private async stillPicture(file?: string) {
+  /** Waits until nothing on the screen moves. */
+  async stillPicture(file?: string) {
     let previous: Buffer | undefined;
     for (let shot = 0; shot < MOST_SHOTS_UNTIL_STILL; shot++) {
       const picture = await this.page.screenshot({ path: file, animations: 'disabled' });
