@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useStoreWithEqualityFn } from 'zustand/traditional';
 import type { LedgerView } from '@/sync/Ledger';
 import { markKey, type SyncState, type Unplaced } from '@/sync/marks';
-import { standingOf, type Standing } from '@/sync/replay';
+import { countOf, type Standing } from '@/sync/replay';
 import { useAccount } from './useAccount';
 
 export function useQueue<Result>(selector: (view: LedgerView) => Result): Result {
@@ -32,7 +32,7 @@ export function useUnsentCount(): number {
 }
 
 export function useStandingCount(standing: Standing): number {
-  return useQueue(({ steps }) => steps.filter((step) => standingOf(step) === standing).length);
+  return useQueue(({ steps }) => countOf(steps, standing));
 }
 
 export function useOffline(): boolean {

@@ -1,4 +1,11 @@
-import { toInstant, type Changes, type Id, type Instant, type Intent } from '@hourwell/core';
+import {
+  toInstant,
+  type Changes,
+  type CommandInput,
+  type Id,
+  type Instant,
+  type Intent,
+} from '@hourwell/core';
 import type { Queued } from '@/db/AccountCache';
 import { names } from './replay';
 
@@ -8,6 +15,11 @@ type Input = Intent['input'];
 export function placementOf({ type, input }: Intent): { id: Id; start?: Instant } | null {
   if (type !== 'book' && type !== 'move' && type !== 'accept') return null;
   return { id: input.id, start: input.start && toInstant(Date.parse(input.start)) };
+}
+
+/** What the command's author saw, if the command says so. */
+export function expectationOf({ input }: Intent): CommandInput<'complete'>['expect'] {
+  return 'expect' in input ? input.expect : undefined;
 }
 
 export function withInput(queued: Queued, fields: Partial<Input>): Queued {
@@ -31,8 +43,7 @@ export function followMend(waiting: Queued, mended: Intent, changes: Changes): Q
   const placed = changes.appointments?.find(({ id }) => id === placementOf(mended)?.id);
   const start = placed && names(waiting, placed.id) ? placed.start : undefined;
   const total = changes.invoices?.find(({ id }) => names(waiting, id))?.total;
-  const { input } = waiting.command;
-  const expect = 'expect' in input ? input.expect : undefined;
+  const expect = expectationOf(waiting.command);
   return withInput(waiting, {
     ...(start && placementOf(waiting.command)?.start && { start }),
     ...(expect && {

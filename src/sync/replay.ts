@@ -30,6 +30,10 @@ export function standingOf({ queued, waitsFor }: Step): Standing {
   return waitsFor.length > 0 ? 'waiting' : 'pending';
 }
 
+export function countOf(steps: Step[], standing: Standing): number {
+  return steps.filter((step) => standingOf(step) === standing).length;
+}
+
 export function waitingFor(steps: Step[], key: string): Queued[] {
   return steps.filter(({ waitsFor }) => waitsFor.includes(key)).map(({ queued }) => queued);
 }

@@ -60,7 +60,7 @@ export class SimulatedUser {
     if (!failed) return;
     const { key } = failed.command;
     const remedy = remedyFor(this.phone.rows, failed);
-    if (remedy.kind === 'look' || this.dice.percent(30)) this.discard(key);
+    if (remedy.id || this.dice.percent(30)) this.discard(key);
     else if (remedy.kind === 'retry') refusals.retry(key);
     else if (remedy.fields) refusals.mend(key, remedy.fields);
     else refusals.reschedule(key, toInstant(randomTime(this.dice, firstMidnight)));

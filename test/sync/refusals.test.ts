@@ -159,7 +159,7 @@ test('when a colleague acted first, their change stands and the refusal names th
   expect(phone.view.steps[0].queued.refusal.params.who).toBe('Ruth');
   expect(phone.rows.get('appointments', session.id).status).toBe('cancelled');
   expect(phone.view.unplaced).toEqual([]);
-  expect(remedyOf(phone)).toEqual({ kind: 'look', appointmentId: session.id });
+  expect(remedyOf(phone)).toEqual({ kind: 'seeAppointment', id: session.id });
 });
 
 test.each(['conflict', 'forbidden'])(
@@ -177,3 +177,26 @@ test.each(['conflict', 'forbidden'])(
     expect(practice.rows.all('appointments')).toHaveLength(1);
   },
 );
+
+test('a payment points to its invoice if a colleague took it, and to the business if it is forbidden', async () => {
+  const { server, practice, phone } = await signedInPhone();
+  const { id, clientId } = practice.book('2027-01-10 09:00');
+  practice.run('complete', { id });
+  const [invoice] = practice.run('issueInvoice', {
+    id: practice.newId(),
+    appointmentIds: [id],
+  }).invoices;
+  const payment = () => ({ id: practice.newId(), clientId, amount: 70000, method: 'cash' });
+  await phone.sync();
+  await phone.setOnline(false);
+  phone.issue('addPayment', payment());
+  practice.run('addPayment', payment(), { actor: practice.manager });
+
+  await phone.setOnline(true);
+  expect(remedyOf(phone)).toEqual({ kind: 'seeInvoice', id: invoice.id });
+
+  server.change('businesses', practice.business.id, { canAddPayment: false });
+  phone.account.refusals.retry(phone.failedKey);
+  await phone.sync();
+  expect(remedyOf(phone)).toEqual({ kind: 'askBusiness' });
+});

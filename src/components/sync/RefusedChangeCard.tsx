@@ -41,13 +41,13 @@ export function RefusedChangeCard({ queued, refusal }: RefusedChangeCardProps): 
 
   function applyRemedy(): void {
     if (remedy.kind === 'newTime') refusals.askAgain(key);
-    else if (remedy.kind === 'retry') refusals.retry(key);
-    else if (remedy.kind === 'look') router.push(`/appointments/${remedy.appointmentId}`);
-    else {
+    else if (remedy.kind === 'seeAppointment') router.push(`/appointments/${remedy.id}`);
+    else if (remedy.kind === 'seeInvoice') router.push(`/invoices/${remedy.id}`);
+    else if ('fields' in remedy) {
       const outcome = refusals.mend(key, remedy.fields);
-      if (!outcome.ok)
-        showToast({ tone: 'error', text: describeRefusal(outcome.refusal, currency) });
-    }
+      if (outcome.ok) return;
+      showToast({ tone: 'error', text: describeRefusal(outcome.refusal, currency) });
+    } else refusals.retry(key);
   }
 
   async function discard(): Promise<void> {
@@ -69,6 +69,7 @@ export function RefusedChangeCard({ queued, refusal }: RefusedChangeCardProps): 
     spokenLabel: t('sync.unsent.aboutChange', { action, change: spoken(title, detail) }),
   });
   const amount = 'amount' in remedy ? formatMoney(remedy.amount, currency) : '';
+  const advice = 'id' in remedy ? 'look' : remedy.kind === 'askBusiness' && remedy.kind;
 
   return (
     <Card>
@@ -81,6 +82,11 @@ export function RefusedChangeCard({ queued, refusal }: RefusedChangeCardProps): 
         ) : null}
       </View>
       <Notice tone="error" text={describeRefusal(refusal, currency)} />
+      {advice && (
+        <AppText kind="caption" tone="soft">
+          {t(`sync.advice.${advice}`)}
+        </AppText>
+      )}
       {followers.length > 0 && (
         <View style={styles.lines}>
           <AppText kind="label">{t('sync.unsent.followers')}</AppText>

@@ -1,11 +1,13 @@
 import { router, usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAnnouncement } from '@/lib/useAnnouncement';
 import { useAccount } from '@/stores/useAccount';
 import { useOffline, useStandingCount } from '@/stores/useQueue';
+import { countOf } from '@/sync/replay';
 import { Strip } from '../Strip';
+import { hideToast } from '../toasts';
 
 /** Says nothing while all is well. */
 export function SyncBanner(): ReactNode {
@@ -22,6 +24,15 @@ export function SyncBanner(): ReactNode {
   const trouble = saveFailed ? t('sync.banner.saveFailed') : refused;
   useAnnouncement(trouble);
   useAnnouncement(offline ? t('sync.banner.offline') : undefined);
+
+  // A toast may still be saying that the refused change went well.
+  useEffect(
+    () =>
+      ledger.view.subscribe(({ steps }, before) => {
+        if (countOf(steps, 'failed') > countOf(before.steps, 'failed')) hideToast();
+      }),
+    [ledger],
+  );
 
   return (
     <>

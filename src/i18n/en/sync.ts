@@ -70,8 +70,14 @@ export const sync = {
     newTime: 'Choose a new time',
     newTotal: 'Use {{amount}}',
     lowerAmount: 'Record {{amount}}',
-    look: 'See appointment',
+    seeAppointment: 'See appointment',
+    seeInvoice: 'See invoice',
+    askBusiness: 'Try again',
     retry: 'Try again',
+  },
+  advice: {
+    look: 'See how it stands now, then discard this change.',
+    askBusiness: 'Only your business can allow this. Ask them, then try again.',
   },
   discard: {
     action: 'Discard',
