@@ -1,6 +1,9 @@
 import {
+  bookingWindow,
   clockAt,
+  comingTimesOn,
   dayAt,
+  eachDay,
   minuteOfClock,
   nearestFreeTimes,
   timeAt,
@@ -47,4 +50,10 @@ export function suggestedTimes(
 export function nearestWithin({ from, to }: DayRange, day: Day): Day {
   if (day < from) return from;
   return day > to ? to : day;
+}
+
+export function nextFreeDay(rows: RowReader, search: TimeSearch, after: Day): Day | undefined {
+  return eachDay(bookingWindow(search.now, search.branch.timezone)).find(
+    (day) => day > after && comingTimesOn(rows, search, day).length > 0,
+  );
 }

@@ -12,7 +12,7 @@ import {
 } from '@hourwell/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { checkNewStart } from '@/booking/moves';
 import { nearestWithin, slotAt, startOf, suggestedTimes, type Slot } from '@/booking/slots';
 import { describeRefusal } from '@/lib/describe';
@@ -31,6 +31,7 @@ import { FreeDays } from './FreeDays';
 import { StartTimes } from './StartTimes';
 
 const SUGGESTIONS = 4;
+const NARROWEST_SUGGESTION = 140;
 
 interface TimeSheetProps {
   /** Saved or not, at the time that it has or was meant to have. */
@@ -61,6 +62,7 @@ export function TimeSheet({
   const business = useBusiness();
   const savedRows = useRowReader();
   const now = useNow();
+  const { fontScale } = useWindowDimensions();
   const rows = plannedRows ?? savedRows;
   const search = searchFor(rows, session, business, now);
   const zone = search.branch.timezone;
@@ -118,7 +120,7 @@ export function TimeSheet({
                 label={formatMoment(time.start, zone)}
                 checked={time.start === start}
                 onPress={() => setSlot(slotAt(time.start, zone))}
-                style={styles.suggestion}
+                style={[styles.suggestion, { flexBasis: NARROWEST_SUGGESTION * fontScale }]}
               />
             ))}
           </Cluster>
@@ -145,7 +147,7 @@ export function TimeSheet({
 }
 
 const styles = StyleSheet.create({
-  suggestion: { flexGrow: 1, minWidth: '48%', paddingHorizontal: 6 },
-  // Room for three lines, so that the sheet seldom jumps under the finger from day to day.
-  times: { minHeight: 170 },
+  suggestion: { flexGrow: 1, minWidth: '48%', paddingHorizontal: 2 },
+  // Room for two lines, so that the sheet seldom jumps under the finger from day to day.
+  times: { minHeight: 120 },
 });

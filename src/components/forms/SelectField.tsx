@@ -5,6 +5,7 @@ import { corner, paletteStyles, space, usePalette } from '@/theme';
 import { AppText } from '../AppText';
 import { Button, type Action } from '../Button';
 import { ChoiceRow } from '../ChoiceRow';
+import { Cluster } from '../Cluster';
 import type { OneOfProps, Option, OptionValue } from '../option';
 import { SearchField, type SearchFieldProps } from '../SearchField';
 import { SheetContext } from '../sheets/sheetContext';
@@ -57,20 +58,21 @@ export function SelectField<Value extends OptionValue>({
     <SheetContext value={null}>
       <View style={styles.head}>
         {search && <SearchField {...search} />}
-        {search?.filters}
+        <Cluster spread>
+          {search?.filters}
+          {create && (
+            <Button
+              kind="quiet"
+              icon="add"
+              label={create.label}
+              onPress={() => closeThen(create.onPress)}
+            />
+          )}
+        </Cluster>
         {search && options.length === 0 && (
           <AppText tone="soft" centered style={styles.noMatch}>
             {search.noMatch}
           </AppText>
-        )}
-        {create && (
-          <Button
-            kind="quiet"
-            icon="add"
-            compact
-            label={create.label}
-            onPress={() => closeThen(create.onPress)}
-          />
         )}
       </View>
     </SheetContext>
@@ -117,7 +119,8 @@ export function SelectField<Value extends OptionValue>({
           activeColor={palette.wash}
           autoScroll={false}
           inverted={false}
-          dropdownPosition={placement?.side}
+          // Only in `auto` does the library move the list clear of the keyboard.
+          dropdownPosition={search ? 'auto' : placement?.side}
           maxHeight={placement?.maxHeight}
           containerStyle={[styles.menu, { left: placement?.left, width: placement?.width }]}
         />

@@ -1,0 +1,40 @@
+export const hours = {
+  branch: 'Branch',
+  week: 'Usual week',
+  total: '{{length}} a week',
+  dayOff: 'Day off',
+  start: {
+    title: 'When do you work at {{branch}}?',
+    titleForColleague: 'When does {{name}} work at {{branch}}?',
+    text: 'Sessions can be booked within these hours. Start from a usual week, or set each day below.',
+    week: 'Mon–Fri {{hours}}',
+  },
+  day: {
+    works: 'Working day',
+    from: 'From',
+    to: 'To',
+    range: 'Hours {{range}}',
+    remove: 'Remove {{range}}',
+    add: 'Add hours',
+    copy: 'Same hours on',
+  },
+  saved: 'Working hours saved',
+} as const;
+
+export const leave = {
+  title: 'Leave',
+  add: 'Add leave',
+  none: 'No leave planned',
+  noneDetail: 'Days of leave cannot be booked.',
+  showPast: 'Show past leave',
+  from: 'First day',
+  to: 'Last day',
+  reason: 'Reason',
+  usualReasons: 'Usual reasons',
+  reasons: { holiday: 'Holiday', sick: 'Sick', training: 'Training', family: 'Family' },
+  allBranches: 'All branches',
+  save: 'Save leave',
+  saved: 'Leave added for {{days}}',
+  remove: 'Remove leave on {{days}}',
+  removed: 'Leave on {{days}} removed',
+} as const;
