@@ -6,6 +6,7 @@ import { takingTurns } from '@/lib/takingTurns';
 import type { Reply } from '@/services/backend';
 import type { Services } from '@/services/services';
 import { openReplica, type Replica } from '@/sync/replica';
+import { forgetChecklist, openChecklist, type Checklist } from './checklistStore';
 import { forgetSelection, openSelection, type Selection } from './selectionStore';
 import { readSession, removeSession, storeSession } from './storedSession';
 
@@ -13,6 +14,7 @@ import { readSession, removeSession, storeSession } from './storedSession';
 export interface Account extends Replica {
   id: Id;
   selection: StoreApi<Selection>;
+  checklist: StoreApi<Checklist>;
 }
 
 export interface Session {
@@ -50,11 +52,12 @@ export function createSessionStore(services: Services): StoreApi<Session> {
         }).catch(() => set({ phase: 'failed' }));
       };
       await addAccount(database, id, email);
-      const [replica, selection] = await Promise.all([
+      const [replica, selection, checklist] = await Promise.all([
         openReplica(services, database, { accountId: id, token, onSignInEnded }),
         openSelection(preferences, id),
+        openChecklist(preferences, id),
       ]);
-      const account = { ...replica, id, selection };
+      const account = { ...replica, id, selection, checklist };
       set({ phase: 'signedIn', account, email, ended: null, openings: get().openings + 1 });
       void account.sync.now();
     }
@@ -79,6 +82,7 @@ export function createSessionStore(services: Services): StoreApi<Session> {
         wipeAccount(database, account.id),
         removeSession(services),
         forgetSelection(preferences, account.id),
+        forgetChecklist(preferences, account.id),
       ]);
     }
 

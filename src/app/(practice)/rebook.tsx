@@ -1,0 +1,1 @@
+export { RebookScreen as default } from '@/components/clashes/RebookScreen';

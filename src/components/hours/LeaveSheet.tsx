@@ -1,0 +1,115 @@
+import { addLeaveSchema, daysBetween, type DayRange, type Intent } from '@hourwell/core';
+import { useState, type ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { formatDayRange } from '@/lib/formatDays';
+import { useToday } from '@/lib/useToday';
+import { useServices } from '@/services/services';
+import { useDesk } from '@/stores/useSelection';
+import { Button } from '../Button';
+import { ChipChoice } from '../Chip';
+import { ClashNotice } from '../clashes/ClashNotice';
+import { Cluster } from '../Cluster';
+import { DayField } from '../forms/DayField';
+import { FormField } from '../forms/FormField';
+import { FormTextField } from '../forms/FormTextField';
+import { SelectField } from '../forms/SelectField';
+import { useSchemaForm } from '../forms/useSchemaForm';
+import { Sheet } from '../sheets/Sheet';
+import { useAct, type ActOptions } from '../sync/useAct';
+
+const USUAL_REASONS = ['holiday', 'sick', 'training', 'family'] as const;
+const EVERY_BRANCH = 'all';
+
+interface LeaveSheetProps {
+  days?: DayRange;
+  onClose: () => void;
+}
+
+export function LeaveSheet({ days, onClose }: LeaveSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const act = useAct();
+  const today = useToday();
+  const { practitioner, branches } = useDesk();
+  const [id] = useState(useServices().newId);
+  const whose = { id, practitionerId: practitioner.id };
+  const { control, handleSubmit, setValue } = useSchemaForm(addLeaveSchema, {
+    ...whose,
+    ...(days ?? { from: today, to: today }),
+    reason: t('leave.reasons.holiday'),
+    branchId: null,
+  });
+  const [from, to, reason, branchId] = useWatch({
+    control,
+    name: ['from', 'to', 'reason', 'branchId'],
+  });
+  const { isDirty } = useFormState({ control });
+  const change = (name: 'from' | 'to' | 'reason' | 'branchId', value: string | null): void =>
+    setValue(name, value, { shouldDirty: true, shouldValidate: true });
+
+  const intents: Intent[] = [{ type: 'addLeave', input: { ...whose, from, to, reason, branchId } }];
+  const options: Required<ActOptions> = {
+    done: t('leave.saved', { days: formatDayRange({ from, to }) }),
+    undo: () => ({ type: 'removeLeave', input: { id } }),
+  };
+  const save = handleSubmit(() => act(intents, options) && onClose());
+
+  return (
+    <Sheet
+      title={t('leave.add')}
+      subtitle={t('dates.days', { count: daysBetween(from, to) + 1 })}
+      edited={isDirty}
+      onClose={onClose}
+      footer={
+        <>
+          <ClashNotice intents={intents} {...options} onSaved={onClose} />
+          <Button label={t('leave.save')} onPress={() => void save()} />
+        </>
+      }
+    >
+      <Cluster>
+        <DayField
+          grow
+          label={t('leave.from')}
+          value={from}
+          onChange={(day) => {
+            change('from', day);
+            change('to', day > to ? day : to);
+          }}
+        />
+        <FormField
+          control={control}
+          name="to"
+          render={(field) => <DayField grow label={t('leave.to')} earliest={from} {...field} />}
+        />
+      </Cluster>
+      <FormTextField
+        control={control}
+        name="reason"
+        label={t('leave.reason')}
+        selectTextOnFocus
+        enterKeyHint="done"
+      />
+      <ChipChoice
+        label={t('leave.usualReasons')}
+        options={USUAL_REASONS.map((name): string => t(`leave.reasons.${name}`)).map((label) => ({
+          value: label,
+          label,
+        }))}
+        value={reason}
+        onChange={(usual) => change('reason', usual)}
+      />
+      {practitioner.branchIds.length > 1 && (
+        <SelectField
+          label={t('hours.branch')}
+          options={[
+            { value: EVERY_BRANCH, label: t('leave.allBranches') },
+            ...branches.map((branch) => ({ value: branch.id, label: branch.name })),
+          ]}
+          value={branchId ?? EVERY_BRANCH}
+          onChange={(chosen) => change('branchId', chosen === EVERY_BRANCH ? null : chosen)}
+        />
+      )}
+    </Sheet>
+  );
+}
