@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { randomUUID } from 'node:crypto';
+import { stripVTControlCharacters } from 'node:util';
 import { openAdmin } from './admin/admin.module';
 import type { Admin } from './admin/admin.service';
 import { describeSetup } from './admin/describe-setup';
@@ -19,7 +20,8 @@ interface GrantOptions {
 async function perform(task: (admin: Admin) => Promise<string[]>): Promise<void> {
   const admin = await openAdmin({ databaseUrl: readDatabaseUrl(process.env), clock: Date.now });
   try {
-    process.stdout.write(`${(await task(admin)).join('\n')}\n`);
+    const lines = await task(admin);
+    process.stdout.write(`${stripVTControlCharacters(lines.join('\n'))}\n`);
   } finally {
     await admin.close();
   }

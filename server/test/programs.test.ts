@@ -18,8 +18,7 @@ afterAll(() => rmSync(folder, { recursive: true }));
 
 const TYPED_FILE = `\uFEFFkey: Harbour
 name: Harbour Practice
-currency: eur
-bufferMinutes: 10
+currency:\u00A0eur\rbufferMinutes: 10
 canAddPayment: Yes
 canDeletePayment: no
 invoiceDetails:

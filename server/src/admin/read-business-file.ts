@@ -14,10 +14,11 @@ export async function readBusinessFile(name: string): Promise<unknown> {
     throw new Error(`${name} is larger than ${limits.largeBodyBytes / 2 ** 20} MiB`);
   }
   if (!isUtf8(bytes)) throw new Error(`${name} is not UTF-8 text. Save it as UTF-8.`);
+  // Text pasted from a document brings line ends and spaces that YAML does not take as such.
+  const text = new TextDecoder()
+    .decode(bytes)
+    .replace(/\r\n?/g, '\n')
+    .replace(/\p{Zs}/gu, ' ');
   // Values stay text for the schema to read. As numbers, 007 would lose its zeros and 1.200 be 1.2.
-  return parse(new TextDecoder().decode(bytes), {
-    schema: 'failsafe',
-    customTags: ['null'],
-    merge: true,
-  });
+  return parse(text, { schema: 'failsafe', customTags: ['null'], merge: true });
 }
