@@ -2,6 +2,7 @@ import { space } from '@/theme/measures';
 
 const NARROWEST = 240;
 const TALLEST = 360;
+const TALLEST_STATUS_BAR = 64;
 
 interface Size {
   width: number;
@@ -21,6 +22,6 @@ export function placeMenu(button: Size & { x: number; y: number }, window: Size)
   const left = Math.max(space.lg, Math.min(button.x, window.width - space.lg - width));
   const below = window.height - button.y - button.height;
   const side = below >= TALLEST || below >= button.y ? 'bottom' : 'top';
-  const room = (side === 'bottom' ? below : button.y) - space.xxl;
+  const room = side === 'bottom' ? below - space.xxl : button.y - TALLEST_STATUS_BAR;
   return { side, left, width, maxHeight: Math.min(TALLEST, room) };
 }

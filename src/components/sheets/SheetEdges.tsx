@@ -17,7 +17,7 @@ export function SheetHeader(): ReactNode {
   const frame = use(SheetContext);
   if (!frame) return null;
   return (
-    <View>
+    <View onLayout={({ nativeEvent }) => frame.onHeaderHeight(nativeEvent.layout.height)}>
       <View style={styles.grip} />
       <View style={styles.header}>
         <View style={styles.titles}>

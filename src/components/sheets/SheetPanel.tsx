@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +26,10 @@ export function SheetPanel({ sheet, leaving, onTop }: SheetPanelProps): ReactNod
   const window = useWindowDimensions();
   const panel = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const topInset = insets.top + space.xl;
+  const height = Math.min(headerHeight + contentHeight, window.height - topInset);
   const dimness = useSharedValue(0);
   const dimmed = useAnimatedStyle(() => ({ opacity: dimness.get() }));
 
@@ -40,6 +44,12 @@ export function SheetPanel({ sheet, leaving, onTop }: SheetPanelProps): ReactNod
     dimness.set(withTiming(leaving ? 0 : 1, timing.travel));
     if (leaving) panel.current?.forceClose();
   }, [leaving, dimness]);
+
+  const reportHeight = useEffectEvent((covered: number) => onHeight?.(covered));
+  const measured = headerHeight > 0 && contentHeight > 0;
+  useEffect(() => {
+    if (measured) reportHeight(height);
+  }, [measured, height]);
 
   return (
     <View
@@ -61,7 +71,14 @@ export function SheetPanel({ sheet, leaving, onTop }: SheetPanelProps): ReactNod
         </Animated.View>
       )}
       <SheetContext
-        value={{ title, subtitle, footer, askToClose, onFooterHeight: setFooterHeight }}
+        value={{
+          title,
+          subtitle,
+          footer,
+          askToClose,
+          onHeaderHeight: setHeaderHeight,
+          onFooterHeight: setFooterHeight,
+        }}
       >
         <BottomSheet
           ref={panel}
@@ -69,7 +86,7 @@ export function SheetPanel({ sheet, leaving, onTop }: SheetPanelProps): ReactNod
           accessibilityRole={null}
           accessibilityLabel={null}
           animationConfigs={timing.travel}
-          topInset={insets.top + space.xl}
+          topInset={topInset}
           enablePanDownToClose={!edited}
           enableOverDrag={false}
           overDragResistanceFactor={0}
@@ -80,13 +97,14 @@ export function SheetPanel({ sheet, leaving, onTop }: SheetPanelProps): ReactNod
           backgroundComponent={null}
           handleComponent={SheetHeader}
           footerComponent={SheetFooter}
-          onChange={(index, position) =>
-            index === 0 && onHeight?.(window.height - insets.top - space.xl - position)
-          }
           onClose={leaving ? undefined : onClose}
           style={[styles.panel, { marginHorizontal: Math.max(0, (window.width - WIDEST) / 2) }]}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+          <BottomSheetScrollView
+            onContentSizeChange={(_, tall) => setContentHeight(tall)}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+          >
             <View
               style={[
                 styles.content,

@@ -3,6 +3,7 @@ import type { SheetProps } from './sheetStack';
 
 interface SheetFrame extends Pick<SheetProps, 'title' | 'subtitle' | 'footer'> {
   askToClose: () => void;
+  onHeaderHeight: (height: number) => void;
   onFooterHeight: (height: number) => void;
 }
 

@@ -12,7 +12,7 @@ export interface SheetProps {
   edited?: boolean;
   /** Leaves the page behind it undimmed and usable. */
   modeless?: boolean;
-  /** Tells how much of the window the sheet covers, each time it settles. */
+  /** Tells how much of the window the sheet covers, whenever that changes. */
   onHeight?: (height: number) => void;
   children?: ReactNode;
 }
