@@ -4,7 +4,6 @@ import { advance, appointmentFor, expectField, onAppointmentSchema } from '../ap
 import { refuse } from '../commands/refuse';
 import type { RuleContext } from '../commands/rule';
 import { idField, reasonField } from '../fields';
-import type { Id } from '../ids';
 import { limits } from '../limits';
 import { NO_MONEY, subtractMoney, sumMoney, type Money } from '../money/money';
 import type { Changes } from '../rows/changes';
