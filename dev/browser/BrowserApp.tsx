@@ -19,7 +19,7 @@ async function signInIfAsked(): Promise<void> {
 }
 
 function markReady(): void {
-  document.body.dataset.ready = 'true';
+  parent.document.body.dataset.ready = 'true';
 }
 
 function App(): ReactNode {

@@ -4,7 +4,7 @@ import type { PlatformAccount } from './panelData';
 /** Calls the `npm run dev` process, as in `callRunner('GET /mail')`. */
 export async function callRunner<Body>(route: string, body?: object, headers = {}): Promise<Body> {
   const [method, path] = route.split(' ');
-  const reply = await fetch(`/dev${path}`, {
+  const reply = await fetch(`/panel${path}`, {
     method,
     headers: { 'content-type': 'application/json', ...headers },
     body: JSON.stringify(body),

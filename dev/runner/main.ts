@@ -1,4 +1,6 @@
 import getPort from 'get-port';
+import type { SampleFile } from '../panel/panelData';
+import { readBusinessFile } from '../sample/businessFile';
 import { loadSampleClinic } from '../sample/loadSampleClinic';
 import { testLogins } from '../sample/logins';
 import { LOOPBACK, openGateway, siteAt, type Gateway } from './gateway';
@@ -21,6 +23,7 @@ async function openPreview(
 
   const pages = await withPanelRoutes(siteAt(metroUrl), {
     admin,
+    file: readBusinessFile() as SampleFile,
     inbox,
     serverUrl,
     setSignal: (signal) => gateway.setSignal(signal),

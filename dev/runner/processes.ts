@@ -1,4 +1,6 @@
 import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { PassThrough } from 'node:stream';
 import { setTimeout as wait } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 import concurrently from 'concurrently';
@@ -21,11 +23,20 @@ export interface Processes {
   stop(): void;
 }
 
+/** The server logs each request, and the panel's polling alone would bury everything else. */
+function withoutRoutineLogs(): PassThrough {
+  const output = new PassThrough();
+  createInterface(output).on('line', (line) => {
+    if (!line.includes('{"level":30,')) console.log(line);
+  });
+  return output;
+}
+
 /** Starts the server, which is rebuilt on each change, and Metro. Ctrl-C ends both. */
 export async function startProcesses(smtpUrl: string): Promise<Processes> {
   const serverPort = await getPort({ port: PREFERRED_SERVER_PORT, host: LOOPBACK });
   const metroPort = await getPort({ host: 'localhost' });
-  const buildAndRun = `rolldown -c --dir ${SERVER_BUILD} && node ${SERVER_BUILD}/main.js`;
+  const buildAndRun = `rolldown -c --logLevel silent --dir ${SERVER_BUILD} && node ${SERVER_BUILD}/main.js`;
 
   const { result, commands } = concurrently(
     [
@@ -48,7 +59,7 @@ export async function startProcesses(smtpUrl: string): Promise<Processes> {
         env: quietExpo,
       },
     ],
-    { killOthersOn: ['failure', 'success'] },
+    { killOthersOn: ['failure', 'success'], outputStream: withoutRoutineLogs() },
   );
 
   return {

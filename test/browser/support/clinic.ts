@@ -82,6 +82,7 @@ export async function makeClinic(server: TestServer, settings: ClinicSettings) {
   }
 
   return {
+    file,
     business: setup.business,
     me,
     colleague: keyed(people, 'jonas'),

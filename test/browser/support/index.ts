@@ -1,6 +1,6 @@
 import { test as base, expect, type BrowserContextOptions } from '@playwright/test';
 import { PHONE_STATE_KEY, type PhoneState } from '../../../dev/browser/phoneState';
-import { openGateway } from '../../../dev/runner/gateway';
+import { openGateway, type Site } from '../../../dev/runner/gateway';
 import { loadSampleClinic } from '../../../dev/sample/loadSampleClinic';
 import { testLogins } from '../../../dev/sample/logins';
 import { appSite } from './appSite';
@@ -14,6 +14,7 @@ export { expect, type Clinic, type Phone };
 
 interface OpenOptions extends BrowserContextOptions {
   state?: Partial<PhoneState>;
+  pages?: Site;
 }
 
 interface Fixtures {
@@ -33,6 +34,9 @@ interface Fixtures {
 // The browser itself logs each refusal and lost connection, though the app handles them.
 const isFailedCall = (line: string) =>
   /^(Failed to load resource|WebSocket connection).*\/v1\//.test(line);
+
+// The preview is a development build, in which Reanimated points this setting out.
+const isReducedMotionNote = (line: string) => line.startsWith('[Reanimated] Reduced motion');
 
 export const test = base.extend<Fixtures, { server: TestServer }>({
   now: ['2027-01-07T12:05:00+01:00', { option: true }],
@@ -75,8 +79,8 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
     const complaints: string[] = [];
     const opened: { close(): Promise<void> }[] = [];
 
-    await provide(async (login, route = '/', { state, ...options } = {}) => {
-      const gateway = await openGateway(appSite, server.url);
+    await provide(async (login, route = '/', { state, pages = appSite, ...options } = {}) => {
+      const gateway = await openGateway(pages, server.url);
       const signInAs = login && { email: login.email, password: login.password };
       const value = JSON.stringify({
         state: { clockShift: server.clockShift, signInAs, ...state },
@@ -103,7 +107,9 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
     });
 
     for (const part of opened) await part.close();
-    const unexpected = [...new Set(complaints)].filter((line) => !isFailedCall(line));
+    const unexpected = [...new Set(complaints)].filter(
+      (line) => !isFailedCall(line) && !isReducedMotionNote(line),
+    );
     expect(unexpected, 'errors and warnings in the console').toEqual([]);
   },
 });
