@@ -13,7 +13,6 @@ export type BarRoute = TabRoute | typeof AGENDA;
 const placesByRoute: Record<string, Place> = {
   requests: 'requests',
   'clients/index': 'clients',
-  'clients/new': 'client',
   'clients/[id]/index': 'client',
   'clients/[id]/edit': 'client',
   'clients/[id]/[list]': 'clientRecords',

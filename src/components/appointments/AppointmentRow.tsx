@@ -23,11 +23,18 @@ interface AppointmentRowProps {
   appointment: Appointment;
   /** Leaves out the day, under a heading that gives it. */
   undated?: boolean;
+  /** In one client's list, the day takes the place of their name. */
+  ofOneClient?: boolean;
   /** Makes the row a checkbox instead of a link to the appointment. */
   choice?: { checked: boolean; onPress: () => void };
 }
 
-export function AppointmentRow({ appointment, undated, choice }: AppointmentRowProps): ReactNode {
+export function AppointmentRow({
+  appointment,
+  undated,
+  ofOneClient,
+  choice,
+}: AppointmentRowProps): ReactNode {
   const { t } = useTranslation();
   const { currency } = useBusiness();
   const { id, day, status } = appointment;
@@ -36,14 +43,15 @@ export function AppointmentRow({ appointment, undated, choice }: AppointmentRowP
   const mark = useRows((rows) => moneyMarkOf(rows, appointment));
   const clashes = useRows((rows) => clashOf(rows, appointment) !== null);
   const value = formatClockRange(appointment, names.zone);
-  const detail = dotted(!undated && formatNearDay(day, today), names.what);
+  const title = ofOneClient ? formatNearDay(day, today) : names.client;
+  const detail = dotted(!undated && !ofOneClient && formatNearDay(day, today), names.what);
 
   const row = {
-    title: names.client,
+    title,
     value,
     detail,
     label: spoken(
-      names.client,
+      title,
       value,
       detail,
       t(`status.${status}`),

@@ -10,7 +10,7 @@ import { useDesk } from '@/stores/useSelection';
 import { Chip } from '../Chip';
 import { Cluster } from '../Cluster';
 import { SelectField } from '../forms/SelectField';
-import { NewClientSheet } from './NewClientSheet';
+import { NewClientSheet } from '../clients/NewClientSheet';
 
 const RECENT_CLIENTS = 6;
 
@@ -78,7 +78,12 @@ export function ClientField({ client, error, onChange }: ClientFieldProps): Reac
         </Cluster>
       )}
       {adding && (
-        <NewClientSheet typed={query.trim()} onChoose={choose} onClose={() => setAdding(false)} />
+        <NewClientSheet
+          booking
+          typed={query.trim()}
+          onChoose={choose}
+          onClose={() => setAdding(false)}
+        />
       )}
     </>
   );

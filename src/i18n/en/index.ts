@@ -15,3 +15,4 @@ export { checklist, clashes } from './clashes';
 export { hours, leave } from './hours';
 export { contact, followUps, requests, tracking } from './tracking';
 export { invoices } from './invoices';
+export { clients } from './clients';

@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
-
-export default function ClientsRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <Page title={t('places.clients')} />;
-}
+export { ClientsScreen as default } from '@/components/clients/ClientsScreen';
