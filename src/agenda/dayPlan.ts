@@ -26,6 +26,9 @@ import type { Unplaced } from '@/sync/marks';
 import { layOut, type Lane } from './lanes';
 import { SLOT_MS, slotsOf, type Slot } from './slots';
 
+/** The minute from which a day without hours is shown. */
+export const MORNING = 9 * 60;
+
 export interface Session extends Span {
   kind: 'session';
   key: string;
@@ -149,9 +152,14 @@ export function planDay(rows: RowReader, desk: Desk, day: Day, unplaced: Unplace
 /** The time at the top of the grid when a day opens: the last hour, or just before work starts. */
 export function openingTime(plan: DayPlan, now: number): number {
   const current = plan.slots.find(({ start, end }) => start <= now && now < end);
-  if (current) return current.start - (current.minute % 60 === 0 ? 2 : 3) * SLOT_MS;
+  if (current) {
+    const hour = current.start - (current.minute % 60 === 0 ? 2 : 3) * SLOT_MS;
+    // Half an hour more keeps the name on a card that the top would cut through.
+    const cut = plan.cards.some(({ start, end }) => start === hour - SLOT_MS && end > hour);
+    return cut ? hour - SLOT_MS : hour;
+  }
   const starts = [...plan.open, ...plan.cards, ...plan.traces].map(({ start }) => start);
-  const morning = plan.slots.find(({ minute }) => minute >= 9 * 60)?.start ?? plan.start;
+  const morning = plan.slots.find(({ minute }) => minute >= MORNING)?.start ?? plan.start;
   const blockStarts = plan.blocks.map(({ start }) => (start > plan.start ? start : morning));
   const all = [...starts, ...blockStarts];
   return (all.length > 0 ? Math.min(...all) : morning) - SLOT_MS;

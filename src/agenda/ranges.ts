@@ -7,13 +7,14 @@ import {
   minuteAt,
   minuteOfClock,
   clockOfMinute,
+  sameClockOn,
   spanOfDay,
   spanOfDays,
   type ClockTime,
   type Day,
   type Span,
 } from '@hourwell/core';
-import type { DayPlan, PlannedSlot } from './dayPlan';
+import { MORNING, type DayPlan, type PlannedSlot } from './dayPlan';
 import { SLOT_MS, depthOf, slotSpan } from './slots';
 
 export type Shortcut = 'restOfToday' | 'wholeDay' | 'severalDays';
@@ -52,6 +53,7 @@ export function withWallRange(span: Span, change: Partial<WallRange>, zone: stri
   const start = movesStart ? edgeAt(wall.from, minuteOfClock(wall.start), zone) : span.start;
   const end = movesStart ? span.end : edgeAt(wall.to, minuteOfClock(wall.end), zone);
   if (start < end) return { start, end };
+  if (change.from) return sameClockOn(change.from, span, zone);
   return { start, end: Math.min(start + span.end - span.start, spanOfDay(wall.from, zone).end) };
 }
 
@@ -60,9 +62,14 @@ export function hourFrom(plan: DayPlan, { index, state, start, end }: PlannedSlo
   return { start, end: plan.slots[index + 1]?.state === state ? end + SLOT_MS : end };
 }
 
-/** What the button selects for a start: the next free hour, or else the whole day. */
+/** What the button selects for a start: the next free hour, a blocked day, or a daytime hour. */
 export function suggestedSpan(plan: DayPlan, now: number): Span {
+  if (plan.open.length === 0 && plan.blocks.length > 0) return plan;
   const free = plan.slots.filter(({ state }) => state === 'free');
-  const slot = free.find(({ start }) => start >= now) ?? free[0];
+  const daytime = plan.slots.filter(
+    ({ state, minute }) => state === 'outside' && minute >= MORNING,
+  );
+  const slots = [...free, ...daytime];
+  const slot = slots.find(({ start }) => start >= now) ?? slots[0];
   return slot ? hourFrom(plan, slot) : plan;
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '@/stores/useRows';
 import { useDesk, useSelection } from '@/stores/useSelection';
 import type { PickerLook } from './forms/PickerButton';
 import { SelectField } from './forms/SelectField';
 
-/** The branch that every screen shows. Nothing is drawn where there is only one. */
+/** The branch that every screen shows. Nothing is drawn for a user who has only one. */
 export function BranchPicker({
   look = 'pill',
   grow,
@@ -12,7 +13,7 @@ export function BranchPicker({
   const { t } = useTranslation();
   const { branch, branches } = useDesk();
   const chooseBranch = useSelection((selection) => selection.chooseBranch);
-  if (branches.length < 2) return null;
+  if (useMe().branchIds.length < 2 || branches.length === 0) return null;
   return (
     <SelectField
       look={look}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelection } from '@/stores/useSelection';
-import { space } from '@/theme';
 import { BranchPicker } from '../BranchPicker';
 import { Cluster } from '../Cluster';
 import { PractitionerPicker } from '../PractitionerPicker';
@@ -16,7 +15,7 @@ export function AgendaControls(): ReactNode {
   const view = useSelection((selection) => selection.view);
   const setView = useSelection((selection) => selection.setView);
   return (
-    <Cluster style={styles.controls}>
+    <Cluster>
       <PractitionerPicker />
       <BranchPicker />
       <View style={styles.views}>
@@ -32,6 +31,5 @@ export function AgendaControls(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { columnGap: space.xs },
   views: { flexGrow: 1, maxWidth: '100%' },
 });

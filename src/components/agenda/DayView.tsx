@@ -1,12 +1,6 @@
 import type { Day } from '@hourwell/core';
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
@@ -50,7 +44,6 @@ export function DayView({ day, store }: { day: Day; store: GridStore }): ReactNo
   const frame = useRef<View>(null);
   const [measuredWidth, setMeasuredWidth] = useState<number>();
   const width = measuredWidth ?? Math.min(window.width, readingColumn.maxWidth);
-  const laidOut = measuredWidth !== undefined;
   const scroll = useGridScroll();
   const { view, offset, height, covered } = scroll;
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
@@ -58,15 +51,16 @@ export function DayView({ day, store }: { day: Day; store: GridStore }): ReactNo
     offset.set(contentOffset.y);
   });
 
-  const scrollToOpening = useEffectEvent(() => {
-    if (store.getState().lift) return;
+  // Once for each day that is opened, and not before the grid is on screen and can scroll.
+  const opening = [day, desk.practitionerId, desk.branch.id, todayTaps].join();
+  const opened = useRef<string>(null);
+  const onScreen = useIsFocused() && measuredWidth !== undefined;
+  useLayoutEffect(() => {
+    if (!onScreen || opened.current === opening) return;
+    opened.current = opening;
     const y = Math.max(0, depthOf(plan, openingTime(plan, clock())) * slotHeight - space.md);
-    view.current?.scrollTo({ y, animated: false });
+    if (!store.getState().lift) view.current?.scrollTo({ y, animated: false });
   });
-  useLayoutEffect(
-    () => scrollToOpening(),
-    [day, desk.practitionerId, desk.branch.id, todayTaps, laidOut],
-  );
 
   useEffect(() => {
     if (!underSheet) covered.set(0);

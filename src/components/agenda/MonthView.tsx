@@ -7,10 +7,11 @@ import { weekdaysFrom } from '@/agenda/draftWording';
 import { formatDay, weekdayName } from '@/lib/formatDays';
 import { useBusiness } from '@/stores/useRows';
 import { useSelection } from '@/stores/useSelection';
-import { paletteStyles, space } from '@/theme';
+import { TOUCH_TARGET, paletteStyles, space } from '@/theme';
 import { AppText } from '../AppText';
 import { Cluster } from '../Cluster';
-import { IconButton } from '../IconButton';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
 import { NARROW_TEXT_SCALE } from './gridMeasures';
 import { LoadMark } from './LoadMark';
 import { BookingCount, MonthDay } from './MonthDay';
@@ -30,19 +31,18 @@ export function MonthView({ day, today, onShapeDay }: CalendarProps): ReactNode 
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <View style={styles.turns}>
-        <IconButton
-          kind="plain"
-          icon="chevron-back"
-          label={t('agenda.previousMonth')}
-          onPress={() => turn(-1)}
-        />
-        <AppText kind="strong">{formatDay(day, 'monthYear')}</AppText>
-        <IconButton
-          kind="plain"
-          icon="chevron-forward"
-          label={t('agenda.nextMonth')}
-          onPress={() => turn(1)}
-        />
+        <Touchable label={t('agenda.previousMonth')} onPress={() => turn(-1)} style={styles.turn}>
+          <Icon name="chevron-back" size={16} tone="accent" />
+          <AppText kind="label" tone="accent">
+            {formatDay(firstOfMonth(month - 1), 'shortMonthYear')}
+          </AppText>
+        </Touchable>
+        <Touchable label={t('agenda.nextMonth')} onPress={() => turn(1)} style={styles.turn}>
+          <AppText kind="label" tone="accent">
+            {formatDay(firstOfMonth(month + 1), 'shortMonthYear')}
+          </AppText>
+          <Icon name="chevron-forward" size={16} tone="accent" />
+        </Touchable>
       </View>
       <View aria-hidden style={styles.week}>
         {weekdaysFrom(weekStartsOn).map((weekday) => (
@@ -89,7 +89,7 @@ function Key({ text, children }: { text: string; children: ReactNode }): ReactNo
   return (
     <View style={styles.key}>
       {children}
-      <AppText kind="caption" tone="soft">
+      <AppText kind="tiny" tone="soft">
         {text}
       </AppText>
     </View>
@@ -142,10 +142,17 @@ const useStyles = paletteStyles((palette) => ({
     justifyContent: 'space-between',
     paddingHorizontal: 6,
   },
+  turn: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: space.sm,
+  },
   weekday: { flex: 1, paddingBottom: 6 },
   month: { gap: 1, paddingVertical: 1, backgroundColor: palette.line },
   week: { flexDirection: 'row', gap: 1 },
   otherMonth: { flex: 1, backgroundColor: palette.page },
-  legend: { justifyContent: 'center', columnGap: space.lg, padding: space.lg },
-  key: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legend: { justifyContent: 'center', columnGap: 10, paddingVertical: space.lg },
+  key: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));

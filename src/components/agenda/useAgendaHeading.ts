@@ -16,15 +16,11 @@ export function useAgendaHeading(
   const { t } = useTranslation();
   const loads = useDayLoads(view === 'month' ? monthAround(day) : { from: day, to: day });
   if (view === 'list') return { title: t('places.agenda'), subtitle: formatDay(today, 'long') };
-  if (view === 'month') {
-    return {
-      title: formatDay(day, 'month'),
-      subtitle: dotted(...countPhrases(loads)) || t('agenda.load.none'),
-    };
-  }
+
   const year = day.slice(0, 4);
-  return {
-    title: formatDay(day),
-    subtitle: dotted(!today.startsWith(year) && year, ...loads.flatMap(loadPhrases)),
-  };
+  const otherYear = !today.startsWith(year) && year;
+  if (view === 'day')
+    return { title: formatDay(day), subtitle: dotted(otherYear, ...loads.flatMap(loadPhrases)) };
+  const counts = dotted(...countPhrases(loads)) || t('agenda.load.none');
+  return { title: formatDay(day, 'month'), subtitle: dotted(otherYear, counts) };
 }

@@ -61,7 +61,8 @@ export function useGridDrag(options: GridDragOptions): PanGesture {
   const { view, offset, height, covered, dragging } = scroll;
   const { slotHeight } = scale;
   const gridHeight = frameOf(scale, scale).height;
-  const origin = useSharedValue({ x: 0, y: 0, screenX: 0, screenY: 0, offset: 0 });
+  const down = useSharedValue({ x: 0, y: 0 });
+  const origin = useSharedValue({ x: 0, y: 0, offset: 0 });
   const travel = useSharedValue<{ x: number; y: number } | null>(null);
   const told = useSharedValue(reachOf(0, 0, slotHeight, 0, false));
 
@@ -107,10 +108,16 @@ export function useGridDrag(options: GridDragOptions): PanGesture {
   const pan = holdMs ? Gesture.Pan().activateAfterLongPress(holdMs) : Gesture.Pan().minDistance(0);
   return pan
     .maxPointers(1)
+    .onBegin(({ absoluteX, absoluteY }) => {
+      'worklet';
+      down.set({ x: absoluteX, y: absoluteY });
+    })
     .onStart(({ x, y: touched, absoluteX, absoluteY }) => {
       'worklet';
       const y = top ?? touched;
-      origin.set({ x, y, screenX: absoluteX, screenY: absoluteY, offset: offset.get() });
+      // A hold counts from where the finger has come to rest.
+      if (holdMs) down.set({ x: absoluteX, y: absoluteY });
+      origin.set({ x, y, offset: offset.get() });
       told.set(reachOf(y, y, slotHeight, 0, false));
       dragging.set(true);
       scheduleOnRN(begin, x, y);
@@ -118,7 +125,7 @@ export function useGridDrag(options: GridDragOptions): PanGesture {
     .onUpdate(({ absoluteX, absoluteY }) => {
       'worklet';
       // Measured on the screen, because the view under the finger scrolls and snaps.
-      const by = { x: absoluteX - origin.get().screenX, y: absoluteY - origin.get().screenY };
+      const by = { x: absoluteX - down.get().x, y: absoluteY - down.get().y };
       if (!travel.get() && Math.hypot(by.x, by.y) < TREMBLE) return;
       travel.set(by);
       follow();

@@ -1,6 +1,7 @@
 import { limits } from '@hourwell/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { readyLabels } from '@/agenda/draftWording';
 import { Chip, ChipScroller } from '../Chip';
 import { TextField } from '../forms/TextField';
@@ -34,6 +35,7 @@ export function LabelChoice({ value, onChange }: LabelChoiceProps): ReactNode {
               label={label}
               checked={checked}
               onPress={() => choose(checked ? '' : label, false)}
+              style={styles.snug}
             />
           );
         })}
@@ -42,6 +44,7 @@ export function LabelChoice({ value, onChange }: LabelChoiceProps): ReactNode {
           label={t('blocking.otherLabel')}
           checked={own}
           onPress={() => choose('', !own)}
+          style={styles.snug}
         />
       </ChipScroller>
       {own && (
@@ -74,3 +77,5 @@ function OwnLabel({ initial, focused, onChange }: OwnLabelProps): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ snug: { marginRight: -3, paddingHorizontal: 8 } });

@@ -45,7 +45,9 @@ function Outline({ span, plan, scale, scroll }: GridParts & { span: Span }): Rea
     },
   );
   const inView = useAnimatedStyle(() => ({
-    transform: [{ translateY: Math.max(0, Math.min(offset.get() - top, height - slotHeight)) }],
+    transform: [
+      { translateY: Math.max(0, Math.min(offset.get() + space.lg - top, height - slotHeight)) },
+    ],
   }));
 
   return (
@@ -65,7 +67,7 @@ const useStyles = paletteStyles((palette) => ({
     left: LANE_MARGIN - 2,
     right: LANE_MARGIN - 2,
     alignItems: 'flex-start',
-    overflow: 'hidden',
+
     borderWidth: 2,
     borderColor: palette.accent,
     borderRadius: corner.sm + 2,
@@ -74,7 +76,9 @@ const useStyles = paletteStyles((palette) => ({
   caption: {
     paddingHorizontal: space.sm,
     paddingVertical: 2,
-    borderBottomRightRadius: corner.sm,
+    marginTop: -space.md,
+    marginLeft: space.sm,
+    borderRadius: corner.pill,
     backgroundColor: palette.accent,
   },
 }));

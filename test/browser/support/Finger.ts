@@ -8,6 +8,8 @@ export type Target = Locator | Point;
 
 /** Longer than any long press in the app. */
 const HOLD_MS = 650;
+/** Far enough to rule out a tap or a hold. */
+const FIRST_MOVE = 20;
 const MOVE_STEPS = 10;
 
 /** Real touches, sent through the browser's input pipeline. */
@@ -47,6 +49,8 @@ export class Finger {
   async swipe(from: Target, by: Partial<Point>) {
     if (!('x' in from)) await from.scrollIntoViewIfNeeded();
     await this.brush(from, by);
+    // Let go in motion, the page would fling, and the next tap would only stop that.
+    await this.rest();
     await this.release();
   }
 
@@ -60,9 +64,10 @@ export class Finger {
   async brush(from: Target, { x = 0, y = 0 }: Partial<Point>) {
     this.taps++;
     const start = await centreOf(from);
-    const halfWay = { x: start.x + x / 2, y: start.y + y / 2 };
-    await Promise.all([this.send('touchStart', start), this.send('touchMove', halfWay)]);
-    await this.moveBy({ x: x / 2, y: y / 2 });
+    const lead = Math.min(1, FIRST_MOVE / Math.hypot(x, y));
+    const first = { x: start.x + x * lead, y: start.y + y * lead };
+    await Promise.all([this.send('touchStart', start), this.send('touchMove', first)]);
+    await this.moveBy({ x: x * (1 - lead), y: y * (1 - lead) });
   }
 
   async lift(target: Target) {
