@@ -9,6 +9,7 @@ import {
   sameClockOn,
   spanOf,
   type Appointment,
+  type Day,
   type Refusal,
   type RowReader,
   type Span,
@@ -16,7 +17,7 @@ import {
 import type { Situation } from './steps';
 
 export interface NextSession {
-  /** The first coming day on the session's weekday, at its clock time. */
+  /** The session's weekday and clock time, in the first week that the client has not booked. */
   usual: number;
   isNextWeek: boolean;
   /** Why the usual time cannot be had. */
@@ -29,10 +30,12 @@ export function nextSessionAfter(situation: Situation, session: Appointment): Ne
   const { rows, business, now } = situation;
   const desk = deskOf(rows, session);
   const zone = desk.branch.timezone;
+  const dayAfter = (weeks: number): Day => addDays(session.day, 7 * weeks);
   const startAfter = (weeks: number): number =>
-    sameClockOn(addDays(session.day, 7 * weeks), spanOf(session), zone).start;
+    sameClockOn(dayAfter(weeks), spanOf(session), zone).start;
   let weeks = 1;
-  while (startAfter(weeks) <= now) weeks++;
+  const bookedDays = laterSessions(rows, session, now).map(({ day }) => day);
+  while (startAfter(weeks) <= now || bookedDays.includes(dayAfter(weeks))) weeks++;
 
   const usual = startAfter(weeks);
   const { durationMin } = existing(rows, 'services', session.serviceId);
@@ -40,20 +43,25 @@ export function nextSessionAfter(situation: Situation, session: Appointment): Ne
   const { refusal } = checkTime(situation, desk, span);
   const search = { ...desk, durationMin, bufferMinutes: business.bufferMinutes, now };
   const [offer = null] = refusal
-    ? nearestFreeTimes(rows, search, usual, 1, ({ day }) => day > session.day)
+    ? nearestFreeTimes(
+        rows,
+        search,
+        usual,
+        1,
+        ({ day }) => day > session.day && !bookedDays.includes(day),
+      )
     : [span];
   return { usual, isNextWeek: weeks === 1, refusal, offer };
 }
 
-/** Whether the client already has a later session with this practitioner to look forward to. */
-export function isBookedAgain(rows: RowReader, session: Appointment, now: number): boolean {
+function laterSessions(rows: RowReader, session: Appointment, now: number): Appointment[] {
   const after = Math.max(now, Date.parse(session.start));
   return rows
     .where('appointments', 'clientId', session.clientId)
-    .some(
-      (other) =>
-        other.practitionerId === session.practitionerId &&
-        holdsTime(other.status) &&
-        Date.parse(other.start) > after,
-    );
+    .filter(({ practitionerId }) => practitionerId === session.practitionerId)
+    .filter(({ status, start }) => holdsTime(status) && Date.parse(start) > after);
+}
+
+export function isBookedAgain(rows: RowReader, session: Appointment, now: number): boolean {
+  return laterSessions(rows, session, now).length > 0;
 }

@@ -60,9 +60,13 @@ test('next week keeps the clock time across a clock change, or gives way to the 
     false,
   ]);
 
-  p.book('2027-04-01 10:00');
+  p.run('addLeave', { id: p.newId(), from: '2027-04-01', to: '2027-04-01', reason: 'Away' });
+  expect(offered()).toBe(p.at('2027-04-02 10:00'));
+
+  p.run('removeLeave', p.rows.all('leaves')[0]);
+  p.book('2027-04-01 15:00');
   expect([offered(), isBookedAgain(p.rows, session, p.now)]).toEqual([
-    p.at('2027-04-02 10:00'),
+    p.at('2027-04-08 10:00'),
     true,
   ]);
 

@@ -18,6 +18,8 @@ export interface RowContentProps {
   /** Not for controls, which cannot nest inside a row that is one itself. */
   trailing?: ReactNode;
   danger?: boolean;
+  /** Sets the title apart from several lines under it. */
+  strong?: boolean;
   /** Goes under the detail: tags, a progress bar. */
   children?: ReactNode;
 }
@@ -31,6 +33,7 @@ export function RowContent({
   leading,
   trailing,
   danger,
+  strong,
   children,
 }: RowContentProps): ReactNode {
   const palette = usePalette();
@@ -45,7 +48,9 @@ export function RowContent({
       {icon && !tile && <Icon name={icon} tone={danger ? 'danger' : 'soft'} />}
       <View style={rowStyles.middle}>
         <View style={[rowStyles.words, Boolean(detail ?? children) && rowStyles.yielding]}>
-          <AppText tone={danger ? 'danger' : 'strong'}>{title}</AppText>
+          <AppText kind={strong ? 'strong' : 'body'} tone={danger ? 'danger' : 'strong'}>
+            {title}
+          </AppText>
           {detail ? (
             <AppText kind="caption" tone="soft">
               {detail}

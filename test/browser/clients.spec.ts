@@ -3,6 +3,12 @@ import { expect, test } from './support';
 const radio = (phone, name) => phone.page.getByRole('radio', { name });
 const search = (phone, text) => phone.page.getByLabel('Search by name or phone').fill(text);
 
+async function swipeAway(phone, amount) {
+  const figure = phone.page.getByText(amount, { exact: true });
+  await figure.tap({ trial: true });
+  await phone.swipe(figure, { x: -220 });
+}
+
 async function partlyPaidClient(clinic) {
   const client = await clinic.addClient('Ayla Demir');
   const session = await clinic.book(client, '10:00', { service: clinic.couples });
@@ -105,7 +111,7 @@ test('600 on top of 400 makes an invoice of 1,000 paid, and swiping it away make
   await storedStatus().toBe('paid');
 
   await phone.tap(/^Payments, 2/);
-  await phone.swipe(phone.button(/^Card, €600.00/), { x: -140, y: 0 });
+  await swipeAway(phone, '€600.00');
   await phone.tap(
     phone.page
       .getByRole('dialog', { name: 'Delete this payment?' })
@@ -127,7 +133,7 @@ test('where the business forbids it, a payment can be neither swiped away nor ad
   await clinic.change({ canAddPayment: false, canDeletePayment: false });
   await expect(phone.button('Add payment')).toBeHidden();
   await expect(phone.button('Delete payment of €400.00')).toBeHidden();
-  await phone.swipe(phone.button(/^Cash, €400.00/), { x: -140, y: 0 });
+  await swipeAway(phone, '€400.00');
   await phone.expectAccessible();
   await expect(phone.page.getByRole('dialog')).toBeHidden();
   expect((await clinic.rows()).all('payments')).toHaveLength(1);

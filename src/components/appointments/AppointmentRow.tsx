@@ -10,6 +10,7 @@ import { dotted, spoken } from '@/lib/phrases';
 import { useToday } from '@/lib/useToday';
 import { useBusiness, useRows } from '@/stores/useRows';
 import { space } from '@/theme';
+import { AppText } from '../AppText';
 import { ChoiceRow } from '../ChoiceRow';
 import { Cluster } from '../Cluster';
 import { ListRow } from '../ListRow';
@@ -42,31 +43,38 @@ export function AppointmentRow({
   const today = useToday(names.zone);
   const mark = useRows((rows) => moneyMarkOf(rows, appointment));
   const clashes = useRows((rows) => clashOf(rows, appointment) !== null);
-  const value = formatClockRange(appointment, names.zone);
   const title = ofOneClient ? formatNearDay(day, today) : names.client;
-  const detail = dotted(!undated && !ofOneClient && formatNearDay(day, today), names.what);
+  const when = dotted(
+    !undated && !ofOneClient && formatNearDay(day, today),
+    formatClockRange(appointment, names.zone),
+  );
 
   const row = {
     title,
-    value,
-    detail,
+    strong: true,
     label: spoken(
       title,
-      value,
-      detail,
+      when,
+      names.what,
       t(`status.${status}`),
       mark && describeMoneyMark(mark, currency),
       clashes && t('tracking.clashTag'),
     ),
     children: (
-      <Cluster style={styles.tags}>
-        <StatusBadge status={status} />
-        <MoneyTag mark={mark} />
-        {clashes && (
-          <Tag tone="warning" icon="alert-circle-outline" text={t('tracking.clashTag')} />
-        )}
-        <SyncMark table="appointments" id={id} />
-      </Cluster>
+      <>
+        <AppText kind="caption">{when}</AppText>
+        <AppText kind="caption" tone="soft">
+          {names.what}
+        </AppText>
+        <Cluster style={styles.tags}>
+          <StatusBadge status={status} />
+          <MoneyTag mark={mark} />
+          {clashes && (
+            <Tag tone="warning" icon="alert-circle-outline" text={t('tracking.clashTag')} />
+          )}
+          <SyncMark table="appointments" id={id} />
+        </Cluster>
+      </>
     ),
   };
   if (choice) return <ChoiceRow role="checkbox" {...choice} {...row} />;
