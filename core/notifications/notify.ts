@@ -9,6 +9,7 @@ import type {
   Notification,
   NotificationKind,
   Practitioner,
+  Status,
 } from '../rows/tables';
 import { toInstant } from '../time/clock';
 
@@ -19,10 +20,23 @@ export function wantsNotification(practitioner: Practitioner, kind: Notification
   return kind !== 'courseReminder' || practitioner.courseReminder !== 'off';
 }
 
+/** Unread, and if it is a request, unanswered. `status` is that of its appointment. */
+export function isStillNews(
+  { kind, readAt }: Pick<Notification, 'kind' | 'readAt'>,
+  status: Status | undefined,
+): boolean {
+  return !readAt && (kind !== 'request' || status === 'pending');
+}
+
+export type NewNotification = Pick<
+  Notification,
+  'id' | 'practitionerId' | 'kind' | 'refId' | 'subject'
+>;
+
 /** Adds a notification once, if its reader wants that kind. */
 export function notify(
   { rows, actor, receivedAt }: AnyoneContext,
-  notification: Pick<Notification, 'id' | 'practitionerId' | 'kind' | 'refId' | 'subject'>,
+  notification: NewNotification,
 ): void {
   const reader = rows.get('practitioners', notification.practitionerId);
   if (!reader?.active || !wantsNotification(reader, notification.kind)) return;

@@ -7,6 +7,7 @@ import { ClientsModule } from './clients/clients.module';
 import { HealthController } from './health/health.controller';
 import { LiveModule } from './live/live.module';
 import { MailModule } from './mail/mail.module';
+import { NotificationsModule } from './notifications/notifications.module';
 import { PlatformModule } from './platform/platform.module';
 import { ProfileModule } from './profile/profile.module';
 import { ReportsModule } from './reports/reports.module';
@@ -22,6 +23,7 @@ import { SyncModule } from './sync/sync.module';
     ClientsModule,
     LiveModule,
     MailModule,
+    NotificationsModule,
     PlatformModule,
     ProfileModule,
     ReportsModule,

@@ -8,6 +8,7 @@ import { practice } from './migrations/002-practice';
 import { sync } from './migrations/003-sync';
 import { access } from './migrations/004-access';
 import { reports } from './migrations/005-reports';
+import { notifications } from './migrations/006-notifications';
 
 /** In order. A released migration is never edited: a change is a new one. */
 const scripts = {
@@ -16,6 +17,7 @@ const scripts = {
   '003-sync': sync,
   '004-access': access,
   '005-reports': reports,
+  '006-notifications': notifications,
 };
 
 /** Records migrations in their own transaction, which Umzug's Sequelize storage cannot. */
