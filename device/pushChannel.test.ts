@@ -7,8 +7,10 @@ jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(() => null),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -20,14 +22,19 @@ jest.mock('expo-notifications', () => ({
 
 const NOW = Date.parse('2027-01-07T11:00:00Z');
 const system = jest.mocked(Notifications);
-const push = createPushChannel(() => NOW);
 const request = {
   id: 'n1',
   kind: 'request',
   refId: 'a1',
   title: 'New request',
   body: 'Fri 10:00',
+  start: '2027-01-08T09:00:00.000Z',
 } as const;
+
+let push;
+beforeEach(() => {
+  push = createPushChannel(() => NOW);
+});
 
 async function scheduled(at, payload) {
   await push.scheduleLocal(at, payload);
@@ -58,7 +65,28 @@ test('someone who has refused for good is not asked again', async () => {
   expect(system.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
-test('only a request has an Accept button, which opens the app', async () => {
+test('looking at the permission never asks for it', async () => {
+  system.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  expect(await push.permission()).toBe('denied');
+  expect(system.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a message sent without registering still finds its handler and its button', async () => {
+  await scheduled(NOW, request);
+  expect(system.setNotificationHandler).toHaveBeenCalledTimes(1);
+  expect(system.setNotificationCategoryAsync).toHaveBeenCalledTimes(1);
+});
+
+test('clearing spares the ids that it is given', async () => {
+  system.getAllScheduledNotificationsAsync.mockResolvedValue([
+    { identifier: 'a' },
+    { identifier: 'b' },
+  ]);
+  await push.clearLocal(['b']);
+  expect(system.cancelScheduledNotificationAsync.mock.calls).toEqual([['a']]);
+});
+
+test('only a single request has an Accept button, which opens the app', async () => {
   system.getPermissionsAsync.mockResolvedValue({ granted: true });
   await push.register();
   const [category, actions] = system.setNotificationCategoryAsync.mock.lastCall;
@@ -66,9 +94,10 @@ test('only a request has an Accept button, which opens the app', async () => {
     { buttonTitle: 'Accept', options: { opensAppToForeground: true } },
   ]);
   expect((await scheduled(NOW, request)).content.categoryIdentifier).toBe(category);
-  expect((await scheduled(NOW, { ...request, kind: 'dailySummary' })).content).not.toHaveProperty(
-    'categoryIdentifier',
-  );
+  for (const other of [{ kind: 'dailySummary' }, { refId: null }]) {
+    const { content } = await scheduled(NOW, { ...request, ...other });
+    expect(content).not.toHaveProperty('categoryIdentifier');
+  }
 });
 
 test.each([-60_000, 0, 900])('a message due in %i ms is shown at once', async (lead) => {

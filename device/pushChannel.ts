@@ -15,11 +15,21 @@ function messageOf(
   event: PushMessage['event'],
 ): PushMessage {
   const { title, body, data } = request.content;
-  const { kind, refId = null } = data as Pick<PushPayload, 'kind' | 'refId'>;
-  return { id: request.identifier, kind, refId, title: title ?? '', body: body ?? '', event };
+  const { kind, refId = null, start, day } = data as Omit<PushPayload, 'id' | 'title' | 'body'>;
+  const words = { title: title ?? '', body: body ?? '' };
+  return { id: request.identifier, kind, refId, start, day, ...words, event };
 }
 
-async function declareChannelAndActions(): Promise<void> {
+async function prepareSystem(): Promise<void> {
+  // Without a handler, nothing is shown while the app is open.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(CHANNEL, {
       name: t('system.notificationChannel'),
@@ -37,23 +47,25 @@ async function declareChannelAndActions(): Promise<void> {
 }
 
 export function createPushChannel(clock: Clock): PushChannel {
+  // A background check and a locked app notify without having registered.
+  let prepared = false;
+  async function prepare(): Promise<void> {
+    if (!prepared) await prepareSystem();
+    prepared = true;
+  }
+
   return {
     async register() {
-      Notifications.setNotificationHandler({
-        handleNotification: async () => ({
-          shouldShowBanner: true,
-          shouldShowList: true,
-          shouldPlaySound: true,
-          shouldSetBadge: false,
-        }),
-      });
       // Android shows no permission prompt until a channel exists.
-      await declareChannelAndActions();
+      await prepare();
       const known = await Notifications.getPermissionsAsync();
       const { granted } =
         !known.granted && known.canAskAgain ? await Notifications.requestPermissionsAsync() : known;
       return granted ? 'granted' : 'denied';
     },
+
+    permission: async () =>
+      (await Notifications.getPermissionsAsync()).granted ? 'granted' : 'denied',
 
     onMessage(handler) {
       function respond({
@@ -80,15 +92,16 @@ export function createPushChannel(clock: Clock): PushChannel {
       return () => subscriptions.forEach((subscription) => subscription.remove());
     },
 
-    async scheduleLocal(at, { id, kind, refId, title, body }) {
+    async scheduleLocal(at, { id, title, body, ...data }) {
+      await prepare();
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: {
           title,
           body,
           sound: true,
-          data: { kind, refId },
-          ...(kind === 'request' && { categoryIdentifier: REQUEST_CATEGORY }),
+          data,
+          ...(data.kind === 'request' && data.refId && { categoryIdentifier: REQUEST_CATEGORY }),
         },
         trigger:
           at - clock() < SOONEST_DATED_MS
@@ -101,6 +114,13 @@ export function createPushChannel(clock: Clock): PushChannel {
       });
     },
 
-    clearLocal: () => Notifications.cancelAllScheduledNotificationsAsync(),
+    async clearLocal(except = []) {
+      for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+        if (!except.includes(identifier))
+          await Notifications.cancelScheduledNotificationAsync(identifier);
+      }
+    },
+
+    dismissAll: () => Notifications.dismissAllNotificationsAsync(),
   };
 }

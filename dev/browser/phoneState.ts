@@ -1,5 +1,5 @@
 import type { BiometricResult, BiometricSupport } from '@/services/device';
-import type { PushPayload, PushPermission } from '@/services/pushChannel';
+import type { PushMessage, PushPayload, PushPermission } from '@/services/pushChannel';
 
 export const PHONE_STATE_KEY = 'phone';
 
@@ -20,6 +20,10 @@ export interface PhoneState {
   biometricResult: BiometricResult;
   pushPermission: PushPermission;
   scheduled: { at: number; payload: PushPayload }[];
+  /** The latest notifications that the system has shown, oldest first. */
+  delivered: PushPayload[];
+  /** A tap on one of them while the app was not listening, as when it starts the app. */
+  missedTap: PushMessage | null;
   handovers: Handover[];
   /** A login to use once, before the app next starts. */
   signInAs: { email: string; password: string } | null;
@@ -32,6 +36,8 @@ export const newPhone: PhoneState = {
   biometricResult: 'passed',
   pushPermission: 'granted',
   scheduled: [],
+  delivered: [],
+  missedTap: null,
   handovers: [],
   signInAs: null,
 };

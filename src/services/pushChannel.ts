@@ -1,4 +1,4 @@
-import type { Id, NotificationKind } from '@hourwell/core';
+import type { Day, Id, Instant, NotificationKind } from '@hourwell/core';
 
 /** What the system shows. It never names a client. */
 export interface PushPayload {
@@ -8,6 +8,10 @@ export interface PushPayload {
   refId: Id | null;
   title: string;
   body: string;
+  /** The appointment's start as the body gives it, so that Accept means that time and no other. */
+  start?: Instant;
+  /** The day that a summary is about. */
+  day?: Day;
 }
 
 export interface PushMessage extends PushPayload {
@@ -20,9 +24,13 @@ export type PushPermission = 'granted' | 'denied';
 export interface PushChannel {
   /** Asks for permission if it has not been asked, and starts delivery. */
   register(): Promise<PushPermission>;
-  /** Returns the way to stop listening. */
+  /** Never asks. */
+  permission(): Promise<PushPermission>;
+  /** Hands over at once a tap that nobody heard. Returns the way to stop listening. */
   onMessage(handler: (message: PushMessage) => void): () => void;
   scheduleLocal(at: number, payload: PushPayload): Promise<void>;
-  /** Drops everything scheduled, so that it can be rebuilt from fresh figures. */
-  clearLocal(): Promise<void>;
+  /** Drops everything scheduled but these ids. */
+  clearLocal(except?: readonly string[]): Promise<void>;
+  /** Takes down all that the system is showing. */
+  dismissAll(): Promise<void>;
 }

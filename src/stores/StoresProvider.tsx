@@ -1,24 +1,23 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '@/services/services';
-import { createSessionStore } from './sessionStore';
+import { sharedSessionOf } from './sharedSession';
 import { SessionContext } from './useSession';
 
 /** Makes this app instance's stores, and keeps them running while it is mounted. */
 export function StoresProvider({ children }: { children: ReactNode }): ReactElement {
-  const services = useServices();
-  const [session] = useState(() => createSessionStore(services));
+  const session = sharedSessionOf(useServices());
 
   useEffect(() => {
-    void session.getState().restore();
+    void session.hold();
     const appState = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void session.getState().account?.sync.resume();
+      if (state === 'active') void session.store.getState().account?.sync.resume();
     });
     return () => {
       appState.remove();
-      void session.getState().close();
+      void session.release();
     };
   }, [session]);
 
-  return <SessionContext value={session}>{children}</SessionContext>;
+  return <SessionContext value={session.store}>{children}</SessionContext>;
 }

@@ -3,10 +3,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { addAccount, wipeAccount, wipeCacheOf } from '@/db/accounts';
 import { Database } from '@/db/Database';
 import { takingTurns } from '@/lib/takingTurns';
+import { Notifier, withdrawNotifications } from '@/notifications/Notifier';
 import type { Reply } from '@/services/backend';
 import type { Services } from '@/services/services';
 import { openReplica, type Replica } from '@/sync/replica';
 import { forgetChecklist, openChecklist, type Checklist } from './checklistStore';
+import { forgetLock, openLock, type Lock } from './lockStore';
 import { forgetSelection, openSelection, type Selection } from './selectionStore';
 import { readSession, removeSession, storeSession } from './storedSession';
 
@@ -15,6 +17,8 @@ export interface Account extends Replica {
   id: Id;
   selection: StoreApi<Selection>;
   checklist: StoreApi<Checklist>;
+  lock: StoreApi<Lock>;
+  notifier: Notifier;
 }
 
 export interface Session {
@@ -33,6 +37,8 @@ export interface Session {
   signIn(email: string, password: string): Promise<Reply<SignInReply>>;
   /** Wipes the account from the phone, unsent changes included. */
   signOut(): Promise<void>;
+  /** Returns to Sign-in as an expiry does, so unsent changes stay. */
+  endSignIn(): Promise<void>;
   /** Stops all work, as when the app ends. Nothing stored changes. */
   close(): Promise<void>;
 }
@@ -44,7 +50,7 @@ export function createSessionStore(services: Services): StoreApi<Session> {
   const inTurn = takingTurns();
 
   return createStore<Session>((set, get) => {
-    async function open(id: Id, email: string, token: string): Promise<void> {
+    async function open(id: Id, email: string, token: string, gavePassword = false): Promise<void> {
       const onSignInEnded = ({ code }: Refusal): void => {
         void inTurn(async () => {
           if (get().account?.connection.token !== token) return;
@@ -52,12 +58,15 @@ export function createSessionStore(services: Services): StoreApi<Session> {
         }).catch(() => set({ phase: 'failed' }));
       };
       await addAccount(database, id, email);
-      const [replica, selection, checklist] = await Promise.all([
+      const [replica, selection, checklist, lock] = await Promise.all([
         openReplica(services, database, { accountId: id, token, onSignInEnded }),
         openSelection(preferences, id),
         openChecklist(preferences, id),
+        openLock(services, id, { gavePassword }),
       ]);
-      const account = { ...replica, id, selection, checklist };
+      const notifier = new Notifier(services, replica.ledger);
+      const close = (): Promise<void> => replica.close().then(() => notifier.stop());
+      const account = { ...replica, id, selection, checklist, lock, notifier, close };
       set({ phase: 'signedIn', account, email, ended: null, openings: get().openings + 1 });
       void account.sync.now();
     }
@@ -73,6 +82,7 @@ export function createSessionStore(services: Services): StoreApi<Session> {
       const account = await leave({ phase: 'signedOut', ended: 'expired' });
       if (!account) return;
       await storeSession(services, { accountId: account.id, email: get().email, token: null });
+      await withdrawNotifications(services.push);
     }
 
     async function wipe(ended: Session['ended']): Promise<void> {
@@ -80,9 +90,10 @@ export function createSessionStore(services: Services): StoreApi<Session> {
       if (!account) return;
       await Promise.all([
         wipeAccount(database, account.id),
-        removeSession(services),
+        removeSession(services).then(() => forgetLock(preferences, account.id)),
         forgetSelection(preferences, account.id),
         forgetChecklist(preferences, account.id),
+        withdrawNotifications(services.push),
       ]);
     }
 
@@ -101,7 +112,16 @@ export function createSessionStore(services: Services): StoreApi<Session> {
       const replaced = get().account;
       await replaced?.close();
       if (replaced) void backend.signOut(replaced.connection.token);
-      await open(id, email, token);
+      await open(id, email, token, true);
+    }
+
+    function end(onPhone: () => Promise<void>): Promise<void> {
+      return inTurn(() => {
+        // Offline, the server's half of the sign-in is left to expire.
+        const token = get().account?.connection.token;
+        if (token) void backend.signOut(token);
+        return onPhone();
+      }).catch(() => set({ phase: 'failed' }));
     }
 
     return {
@@ -120,13 +140,8 @@ export function createSessionStore(services: Services): StoreApi<Session> {
         }
         return reply;
       },
-      signOut: () =>
-        inTurn(() => {
-          // Offline, the server's half of the sign-in is left to expire.
-          const token = get().account?.connection.token;
-          if (token) void backend.signOut(token);
-          return wipe(null);
-        }).catch(() => set({ phase: 'failed' })),
+      signOut: () => end(() => wipe(null)),
+      endSignIn: () => end(expire),
       close: () =>
         inTurn(async () => {
           await leave({ phase: 'starting' });

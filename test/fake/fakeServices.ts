@@ -14,19 +14,29 @@ function memoryStore() {
   };
 }
 
-function fakePush() {
+/** `shown` holds what was due when it was handed over, and `scheduled` all that was for later. */
+function fakePush(clock) {
   const handlers = new Set();
   const push = {
-    permission: 'granted',
+    allowed: true,
+    shown: [],
     scheduled: new Map(),
     emit: (message) => handlers.forEach((handler) => handler(message)),
-    register: async () => push.permission,
+    register: () => push.permission(),
+    permission: async () => (push.allowed ? 'granted' : 'denied'),
     onMessage(handler) {
       handlers.add(handler);
-      return () => handlers.delete(handler);
+      return () => void handlers.delete(handler);
     },
-    scheduleLocal: async (at, payload) => void push.scheduled.set(payload.id, { at, payload }),
-    clearLocal: async () => push.scheduled.clear(),
+    async scheduleLocal(at, payload) {
+      if (!push.allowed) return;
+      if (at <= clock()) push.shown.push(payload);
+      else push.scheduled.set(payload.id, { at, payload });
+    },
+    async clearLocal(except = []) {
+      for (const id of push.scheduled.keys()) if (!except.includes(id)) push.scheduled.delete(id);
+    },
+    dismissAll: async () => void push.shown.splice(0),
   };
   return push;
 }
@@ -59,7 +69,7 @@ export function makeFakeServices(server, overrides = {}) {
     openDatabase: () => database.open(),
     secrets: memoryStore(),
     preferences: memoryStore(),
-    push: fakePush(),
+    push: fakePush(() => server.practice.now),
     biometrics: { support: async () => 'available', check: async () => 'passed' },
     haptic: noted('haptic'),
     // Host elements by name, so that a render test can find them and this file needs no React Native.

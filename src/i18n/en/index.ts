@@ -16,3 +16,5 @@ export { hours, leave } from './hours';
 export { contact, followUps, requests, tracking } from './tracking';
 export { invoices } from './invoices';
 export { clients } from './clients';
+export { notifications } from './notifications';
+export { lock, profile } from './profile';

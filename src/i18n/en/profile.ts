@@ -1,0 +1,52 @@
+export const profile = {
+  roles: { practitioner: 'Practitioner', manager: 'Manager' },
+  branches: 'Branches',
+  workingHours: 'Your usual week and leave',
+  allRead: 'Nothing new',
+  trainings: {
+    title: 'Trainings',
+    none: 'Trainings that your business records for you appear here.',
+    pending: 'Pending',
+    approved: 'Approved',
+    rejected: 'Rejected',
+  },
+  badges: { title: 'Badges', none: 'Badges that your business awards you appear here.' },
+  settings: {
+    title: 'Notify me',
+    requests: 'Requests',
+    requestsAbout: 'When a client asks for a time',
+    events: 'Event registrations',
+    eventsAbout: 'When someone signs up',
+    summary: 'Daily summary',
+    course: 'Course reminders',
+    frequency: { off: 'Off', daily: 'Daily', weekly: 'Weekly' },
+    courseAbout: {
+      off: 'None about pending trainings',
+      daily: 'Every day at {{time}}, while a training is pending',
+      weekly: 'Every {{weekday}} at {{time}}, while a training is pending',
+    },
+  },
+  thisPhone: 'This phone',
+  signOut: 'Sign out',
+} as const;
+
+export const lock = {
+  title: 'Face recognition',
+  support: {
+    available: 'Asked for at start and after {{count}} minutes away',
+    noHardware: 'This phone has no face or fingerprint sensor.',
+    notEnrolled: 'Set up your face or fingerprint in the phone’s settings first.',
+    denied: 'Hourwell is not allowed to use it. Allow it in the phone’s settings.',
+  },
+  turnOn: 'Turn on face recognition',
+  notTurnedOn: 'You were not recognised, so face recognition stays off.',
+  notSaved: 'This phone could not store the setting. Free some space and try again.',
+  prompt: 'Sign in to Hourwell',
+  lead: 'Sign in as {{email}} to carry on.',
+  useFace: 'Sign in with face recognition',
+  usePassword: 'Use password',
+  failed_one: 'You were not recognised. 1 try is left.',
+  failed_other: 'You were not recognised. {{count}} tries are left.',
+  fellBack: 'Face recognition did not work. Enter your password.',
+  leave: 'Forgot password, or not you?',
+} as const;
