@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { DialogHost } from '@/components/dialogs/DialogHost';
+import { LockGate } from '@/components/lock/LockGate';
 import { SessionGate } from '@/components/sync/SessionGate';
 import { RootStack } from '@/navigation/RootStack';
 
@@ -7,10 +8,12 @@ export { CrashScreen as ErrorBoundary } from '@/navigation/DeadEnds';
 
 export default function RootLayout(): ReactNode {
   return (
-    <DialogHost>
-      <SessionGate>
-        <RootStack />
-      </SessionGate>
-    </DialogHost>
+    <SessionGate>
+      <LockGate>
+        <DialogHost>
+          <RootStack />
+        </DialogHost>
+      </LockGate>
+    </SessionGate>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { SystemNotifications } from '@/components/notifications/SystemNotifications';
 import { SheetHost } from '@/components/sheets/SheetHost';
 import { AccountGate } from '@/components/sync/AccountGate';
 import { PracticeStack } from '@/navigation/PracticeStack';
@@ -12,6 +13,7 @@ export default function PracticeLayout(): ReactNode {
       <SheetHost>
         <PracticeStack />
       </SheetHost>
+      <SystemNotifications />
     </AccountGate>
   );
 }

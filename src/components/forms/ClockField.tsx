@@ -1,5 +1,6 @@
 import type { ClockTime } from '@hourwell/core';
 import { useState, type ReactNode } from 'react';
+import { useAppState } from '@/lib/useAppState';
 import { useServices } from '@/services/services';
 import { PickerButton, PickerFrame, type PickerLook } from './PickerButton';
 
@@ -12,6 +13,8 @@ interface ClockFieldProps extends PickerLook {
 export function ClockField({ value, onChange, ...look }: ClockFieldProps): ReactNode {
   const { ClockPicker } = useServices().controls;
   const [picking, setPicking] = useState(false);
+  // The system draws a picker above everything, the lock screen included.
+  useAppState('background', () => setPicking(false));
   return (
     <PickerFrame {...look}>
       <PickerButton {...look} text={value} onPress={() => setPicking(true)} />

@@ -1,6 +1,7 @@
 import type { Day } from '@hourwell/core';
 import { useState, type ReactNode } from 'react';
 import { formatDay, type DayStyle } from '@/lib/formatDays';
+import { useAppState } from '@/lib/useAppState';
 import { useToday } from '@/lib/useToday';
 import { useServices } from '@/services/services';
 import { PickerButton, PickerFrame, type PickerLook } from './PickerButton';
@@ -23,6 +24,8 @@ export function DayField({
 }: DayFieldProps): ReactNode {
   const { DayPicker } = useServices().controls;
   const [picking, setPicking] = useState(false);
+  // The system draws a picker above everything, the lock screen included.
+  useAppState('background', () => setPicking(false));
   const today = useToday();
   const style = dayStyle ?? (look.grow ? 'dateYear' : 'shortYear');
   return (

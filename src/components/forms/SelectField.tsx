@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useAppState } from '@/lib/useAppState';
 import { corner, paletteStyles, space, usePalette } from '@/theme';
 import { AppText } from '../AppText';
 import { Button, type Action } from '../Button';
@@ -41,6 +42,8 @@ export function SelectField<Value extends OptionValue>({
   const anchor = useRef<View>(null);
   const dropdown = useRef<IDropdownRef>(null);
   const [placement, setPlacement] = useState<MenuPlacement>();
+  // The list has a window of its own, which would lie above the lock screen.
+  useAppState('background', () => dropdown.current?.close());
 
   function open(): void {
     anchor.current?.measureInWindow((x, y, width, height) => {

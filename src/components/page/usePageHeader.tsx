@@ -1,12 +1,11 @@
-import { router, useRoute } from 'expo-router';
+import { useRoute } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { isBarRoute } from '@/navigation/routes';
 import { useWayBack } from '@/navigation/useWayBack';
 import { TOUCH_TARGET, space } from '@/theme';
 import { AppText } from '../AppText';
-import { IconButton } from '../IconButton';
+import { ProfileButton } from '../profile/ProfileButton';
 import { TOP_BAR_HEIGHT, TopBar } from './TopBar';
 
 export interface PageHeading {
@@ -35,7 +34,6 @@ export function usePageHeader({
   titleActions,
   hero,
 }: PageHeading): PageHeader {
-  const { t } = useTranslation();
   const back = useWayBack();
   const onBar = isBarRoute(useRoute().name);
   const [collapsed, setCollapsed] = useState(false);
@@ -58,13 +56,7 @@ export function usePageHeader({
         actions={
           <>
             {actions}
-            {onBar && (
-              <IconButton
-                icon="person-outline"
-                label={t('places.profile')}
-                onPress={() => router.navigate('/profile')}
-              />
-            )}
+            {onBar && <ProfileButton />}
           </>
         }
       />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/theme';
 import { Covered } from '../Covered';
@@ -9,6 +9,7 @@ import { useSheetStack } from './sheetStack';
 
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
+  const locked = use(PressLockContext);
   const sheets = useSheetStack((stack) => stack.sheets);
   const open = sheets.filter(({ leaving }) => !leaving);
   const topmost = open.at(-1);
@@ -16,7 +17,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
     <>
       <Covered covered={open.some(({ props }) => !props.modeless)}>{children}</Covered>
       {sheets.map((sheet) => (
-        <PressLockContext key={sheet.id} value={sheet.leaving}>
+        <PressLockContext key={sheet.id} value={locked || sheet.leaving}>
           <SheetPanel sheet={sheet.props} leaving={sheet.leaving} onTop={sheet === topmost} />
         </PressLockContext>
       ))}

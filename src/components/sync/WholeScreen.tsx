@@ -8,7 +8,9 @@ export function WholeScreen({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.screen}>
-      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
     </SafeAreaView>
   );
 }
