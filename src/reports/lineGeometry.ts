@@ -46,7 +46,8 @@ const BOLDEST_LINE = 2.5;
 const LONE_DASH = 18;
 
 /** How far a day label may reach past either side of the plot. */
-export const LABEL_OVERHANG = 12;
+export const LABEL_OVERHANG = 16;
+const LABEL_GAP = 8;
 
 /** Round values from 0 to the highest week or just above, in steps of 1, 2 or 5 times a power of ten. */
 export function axisAmounts({ byWeek, previousByWeek }: Omit<Weeks, 'today'>): Money[] {
@@ -120,6 +121,7 @@ export function dayLabels(weeks: Weeks['byWeek'], plot: Plot, room: number): Day
   });
   for (let every = 1; ; every++) {
     const labels = all.filter((_, week) => week % every === 0);
-    if (labels.every(({ x }, n) => x + room <= (labels[n + 1]?.x ?? Infinity))) return labels;
+    if (labels.every(({ x }, n) => x + room + LABEL_GAP <= (labels[n + 1]?.x ?? Infinity)))
+      return labels;
   }
 }

@@ -31,6 +31,7 @@ export interface ChoiceInForce {
   basis: Basis;
   today: Day;
   /** What else the user may choose. */
+  manages: boolean;
   colleagues: Practitioner[];
   branches: Branch[];
 }
@@ -48,7 +49,8 @@ export function choiceInForce(
     branchId: null,
   });
   const colleagues = desk.practitioners.slice(1);
-  const everyone = me.role === 'manager' && choice.practitionerId === EVERYONE;
+  const manages = me.role === 'manager';
+  const everyone = manages && choice.practitionerId === EVERYONE;
   const practitionerId = everyone
     ? EVERYONE
     : colleagues.find(({ id }) => id === choice.practitionerId)?.id;
@@ -67,6 +69,7 @@ export function choiceInForce(
     period,
     basis: choice.basis ?? 'earned',
     today,
+    manages,
     colleagues,
     branches,
   };

@@ -43,7 +43,7 @@ export function weekChart(report: Report, currency: string, size: ChartSize): We
   const geometry = lineGeometry(report, plot);
   const style =
     daysBetween(report.from, report.to) < MOST_DAYS_WITHOUT_YEARS ? 'date' : 'shortMonthYear';
-  const room = widthOf(formatDay(report.to, style)) + fontSize;
+  const room = widthOf(formatDay(report.to, style));
 
   const amounts = geometry.gridLines.map(({ amount, y }) => ({
     x: 0,

@@ -1,4 +1,4 @@
-import { NO_MONEY, weekStateOf, type DayRange, type Report } from '@hourwell/core';
+import { NO_MONEY, includesDay, weekStateOf, type DayRange, type Report } from '@hourwell/core';
 import { t } from '@/i18n';
 import { formatMoney } from '@/lib/formatMoney';
 import { daysName, describeWeekNotes } from './wording';
@@ -27,7 +27,9 @@ export function weekReading(report: Report, week: number, currency: string): Wee
   return {
     range: { from, to },
     days: daysName({ from, to }, today),
-    state: t(`reports.line.${weekStateOf({ from, to }, today)}`),
+    state: t(
+      `reports.line.${includesDay({ from, to }, today) ? 'running' : weekStateOf({ from, to }, today)}`,
+    ),
     amount: formatMoney(amount, currency, 'whole'),
     before: before
       ? t('reports.line.against', {

@@ -19,7 +19,7 @@ export function rangeName(range: DayRange): string {
     return from === range.from && to === range.to;
   };
   const year = range.from.slice(0, 4);
-  const quarter = String(Math.ceil(Number(range.from.slice(5, 7)) / 3));
+  const quarter = Math.ceil(Number(range.from.slice(5, 7)) / 3);
   if (is('month')) return formatDay(range.from, 'shortMonthYear');
   if (is('quarter')) return t('reports.filter.quarter', { quarter, year });
   return is('year') ? year : formatDayRange(range, 'dateYear');
@@ -53,7 +53,7 @@ export function formatCount(count: number): string {
 }
 
 export function formatPercent(percent: number): string {
-  return t('reports.percent', { percent: formatCount(percent) });
+  return t('reports.percent', { percent });
 }
 
 /** "2 days of leave · 1 no-show", or nothing. */

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 import { AppRoot } from '@/AppRoot';
@@ -75,4 +75,25 @@ test.each([
   await signInOn(services, server.practice.me);
   await startAt(address, services);
   expect(screen.queryAllByLabelText(name).length).toBeGreaterThan(0);
+});
+
+test('a screen reader steps through the weeks of the line chart, and opens one', async () => {
+  const { server } = aBusyDay();
+  const services = makeFakeServices(server);
+  await signInOn(services, server.practice.me);
+  const rowsAskedFor = jest.fn(() => ({ rows: [], count: 0, amount: 0, next: null }));
+  server.answers.set('/reports/rows', rowsAskedFor);
+  await startAt('/reports', services);
+  const chart = () => screen.getByRole('adjustable', { name: /^Line chart/ });
+  const perform = (actionName) =>
+    act(async () => fireEvent(chart(), 'accessibilityAction', { nativeEvent: { actionName } }));
+
+  expect(chart()).toHaveAccessibilityValue({ text: /^4–10 Jan, So far, €400,/ });
+  await perform('increment');
+  expect(chart()).toHaveAccessibilityValue({ text: /^11–17 Jan, Still to come, €0,/ });
+  for (let step = 0; step < 3; step++) await perform('decrement');
+  expect(chart()).toHaveAccessibilityValue({ text: /^1–3 Jan, Part of a week, €0,/ });
+  await perform('activate');
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(rowsAskedFor.mock.calls[0][0]).toMatchObject({ from: '2027-01-01', to: '2027-01-03' });
 });

@@ -1,14 +1,13 @@
 import { EVERYONE, limits } from '@hourwell/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeScope } from '@/reports/names';
 import { useAccount } from '@/stores/useAccount';
+import { useBusiness } from '@/stores/useRows';
 import { InvoiceRow } from '../invoices/InvoiceRow';
 import { ListPage } from '../ListPage';
 import { ListEnd } from '../reports/ListEnd';
 import { PeriodPicker } from '../reports/PeriodPicker';
-import { ScopePickers } from '../reports/ScopePickers';
-import { useNames } from '../reports/useNames';
+import { ScopePickers, offersScope } from '../reports/ScopePickers';
 import { useReportChoice } from '../reports/useReportChoice';
 import { SectionLabel } from '../SectionLabel';
 import { EmptyState } from '../States';
@@ -18,14 +17,14 @@ import { useInvoiceList } from './useInvoiceList';
 export function EarningsScreen(): ReactNode {
   const { t } = useTranslation();
   const { sync } = useAccount();
-  const names = useNames();
+  const business = useBusiness();
   const choosing = useReportChoice();
   const { filter, scope } = choosing;
   const { invoices, remainder, loadMore, retry } = useInvoiceList(filter, scope);
   const end = (
     <ListEnd
       remainder={remainder}
-      failure={t('earnings.listIncomplete', { months: String(limits.cachedMonths) })}
+      failure={t('earnings.listIncomplete', { months: limits.cachedMonths })}
       onRetry={retry}
     />
   );
@@ -33,7 +32,7 @@ export function EarningsScreen(): ReactNode {
   return (
     <ListPage
       title={t('earnings.title')}
-      subtitle={describeScope(names, filter, t('common.you'))}
+      subtitle={business.name}
       items={invoices}
       keyOf={({ id }) => id}
       renderItem={(invoice) => (
@@ -54,8 +53,9 @@ export function EarningsScreen(): ReactNode {
         )
       }
     >
-      <ScopePickers choosing={choosing} />
-      <PeriodPicker choosing={choosing} />
+      <PeriodPicker choosing={choosing}>
+        {offersScope(choosing) && <ScopePickers choosing={choosing} />}
+      </PeriodPicker>
       <EarningsTotals filter={filter} scope={scope} />
       {invoices.length > 0 && <SectionLabel title={t('earnings.invoices')} />}
     </ListPage>

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Rect } from 'react-native-svg';
 import { spoken } from '@/lib/phrases';
-import { useMoney } from '@/lib/useMoney';
 import type { Bar } from '@/reports/revenueBars';
 import { TOUCH_TARGET, space, usePalette } from '@/theme';
 import { AppText } from '../AppText';
@@ -13,10 +12,15 @@ import { useEntrance } from './useEntrance';
 
 const THICKNESS = 10;
 
-export function BarRow({ bar, onPress }: { bar: Bar; onPress: () => void }): ReactNode {
+interface BarRowProps {
+  bar: Bar;
+  amount: string;
+  onPress: () => void;
+}
+
+export function BarRow({ bar, amount, onPress }: BarRowProps): ReactNode {
   const palette = usePalette();
   const width = useCardWidth();
-  const amount = useMoney()(bar.amount, 'whole');
   const entrance = useEntrance();
   const growing = useAnimatedStyle(() => ({ transform: [{ scaleX: entrance.get() }] }));
   return (
@@ -54,7 +58,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: 7,
   },
-  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.md },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.md,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
   bar: { transformOrigin: 'left' },
 });

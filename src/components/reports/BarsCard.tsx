@@ -1,10 +1,11 @@
 import { sumMoney, type Report } from '@hourwell/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMoney } from '@/lib/useMoney';
 import { barsOf, basisOf, type Grouping } from '@/reports/revenueBars';
 import { useMe } from '@/stores/useRows';
+import { space } from '@/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Segments } from '../Segments';
@@ -34,7 +35,8 @@ export function BarsCard({ report, onOpen }: { report: Report; onOpen: OpenRows 
   const rest = bars.slice(BARS_WHEN_FOLDED);
   // One more bar takes no more room than the button that would hide it.
   const folds = rest.length > 1;
-  const restAmount = money(sumMoney(rest.map(({ amount }) => amount)), 'whole');
+  const style = bars.some(({ amount }) => amount % 100 !== 0) ? 'full' : 'whole';
+  const restAmount = money(sumMoney(rest.map(({ amount }) => amount)), style);
 
   return (
     <ChartCard title={t(`reports.bars.title.${by}`)} total={total}>
@@ -43,13 +45,19 @@ export function BarsCard({ report, onOpen }: { report: Report; onOpen: OpenRows 
         options={offered.map((value) => ({ value, label: t(`reports.bars.groups.${value}`) }))}
         value={by}
         onChange={setChosen}
+        style={styles.groupings}
       />
       {bars.length === 0 && (
         <NothingToChart icon="bar-chart-outline" text={t(`reports.bars.none.${figure}`)} />
       )}
       <View key={[report.from, report.to, figure, by].join()}>
         {(folds && !unfolded ? bars.slice(0, BARS_WHEN_FOLDED) : bars).map((bar) => (
-          <BarRow key={bar.key} bar={bar} onPress={() => onOpen({ figure, by, key: bar.key })} />
+          <BarRow
+            key={bar.key}
+            bar={bar}
+            amount={money(bar.amount, style)}
+            onPress={() => onOpen({ figure, by, key: bar.key })}
+          />
         ))}
       </View>
       {folds && (
@@ -73,3 +81,8 @@ export function BarsCard({ report, onOpen }: { report: Report; onOpen: OpenRows 
     </ChartCard>
   );
 }
+
+// A manager's four choices need some of the card's padding to fit a small phone.
+const styles = StyleSheet.create({
+  groupings: { marginHorizontal: -space.sm, marginBottom: space.xs },
+});

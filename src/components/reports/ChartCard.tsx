@@ -14,13 +14,15 @@ const ColumnWidthContext = createContext(0);
 export function ChartColumn({ children }: { children: ReactNode }): ReactNode {
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState(0);
-  const likely = Math.min(window.width, readingColumn.maxWidth) - 2 * space.lg;
+  const widest = Math.min(window.width, readingColumn.maxWidth) - 2 * space.lg;
   return (
     <View
       onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width)}
       style={styles.column}
     >
-      <ColumnWidthContext value={measured || likely}>{children}</ColumnWidthContext>
+      <ColumnWidthContext value={Math.min(measured || widest, widest)}>
+        {children}
+      </ColumnWidthContext>
     </View>
   );
 }
@@ -82,7 +84,7 @@ export function NothingToChart({ icon, text }: { icon: IconName; text: string })
 }
 
 const styles = StyleSheet.create({
-  column: { gap: space.md },
+  column: { overflow: 'hidden', gap: space.md },
   card: { gap: space.xs, paddingBottom: space.sm },
   head: { paddingBottom: space.sm },
   // The margin gives back what the touch target adds to the heading's height.

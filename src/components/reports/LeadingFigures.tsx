@@ -32,7 +32,7 @@ function ChangeMark({ change, against }: { change: Change | null; against?: stri
       <AppText kind="tag" tone={moved ? tone : 'soft'}>
         {change?.size ?? t('reports.change.none')}
       </AppText>
-      {change && against ? (
+      {against ? (
         <AppText kind="caption" tone="soft">
           {against}
         </AppText>
@@ -57,7 +57,10 @@ export function Headline({ report, onOpen }: FiguresProps): ReactNode {
         {label}
       </AppText>
       <AppText kind="display">{value}</AppText>
-      <ChangeMark change={change} against={describeCompared(report)} />
+      <ChangeMark
+        change={change}
+        against={change ? describeCompared(report) : describeChange(null, report)}
+      />
     </Touchable>
   );
 }

@@ -43,7 +43,7 @@ export function LegendRow({
       </AppText>
       <AppText kind="mono">{formatCount(count)}</AppText>
       {share && (
-        <AppText kind="mono" tone="soft">
+        <AppText kind="mono" tone="soft" style={styles.share}>
           {share.padStart(3)}
         </AppText>
       )}
@@ -54,6 +54,7 @@ export function LegendRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  mark: { width: 16, alignItems: 'center' },
+  share: { marginLeft: 4 },
+  mark: { width: 18, alignItems: 'center' },
   name: { flexGrow: 1, flexShrink: 1 },
 });

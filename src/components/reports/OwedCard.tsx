@@ -26,11 +26,11 @@ export function OwedCard({ report, onOpen }: { report: Report; onOpen: OpenRows 
             onPress={() => onOpen({ figure })}
             style={[styles.step, figure === 'owedAfter' && styles.result]}
           >
-            <AppText kind="mono" tone="soft">
-              {sign.padEnd(1)}
+            <AppText kind="strong" tone="soft" style={styles.sign}>
+              {sign}
             </AppText>
             <View style={styles.words}>
-              <AppText kind={figure === 'owedAfter' ? 'strong' : 'body'} style={styles.name}>
+              <AppText kind={figure === 'owedAfter' ? 'strong' : 'label'} style={styles.name}>
                 {name}
               </AppText>
               <AppText kind="mono">{money(amount)}</AppText>
@@ -54,6 +54,7 @@ const useStyles = paletteStyles((palette) => ({
     gap: space.sm,
     paddingVertical: space.xs,
   },
+  sign: { minWidth: space.md },
   result: { borderTopWidth: 1, borderColor: palette.outline },
   words: {
     flex: 1,

@@ -10,7 +10,7 @@ import {
 } from '@hourwell/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { rangeName } from '@/reports/wording';
 import { useBusiness } from '@/stores/useRows';
 import { TOUCH_TARGET, corner, paletteStyles, space } from '@/theme';
@@ -20,6 +20,8 @@ import { Segments } from '../Segments';
 import { Touchable } from '../Touchable';
 import { RangeSheet } from './RangeSheet';
 import type { Choosing } from './useReportChoice';
+
+const ROOM_TO_SHARE = 360;
 
 interface PeriodPickerProps {
   choosing: Choosing;
@@ -35,6 +37,9 @@ export function PeriodPicker({
   const styles = useStyles();
   const { weekStartsOn } = useBusiness();
   const [pickingDays, setPickingDays] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  // Settled beforehand, so that the arrows do not change lines between one tap and the next.
+  const ownLine = ['week', 'custom'].includes(period.kind) || width / fontScale < ROOM_TO_SHARE;
 
   function chooseKind(kind: PeriodKind): void {
     const anchor = includesDay(period, today) ? today : period.to;
@@ -65,7 +70,7 @@ export function PeriodPicker({
         onChange={chooseKind}
       />
       <View style={styles.line}>
-        <View style={styles.stepper}>
+        <View style={[styles.stepper, ownLine && styles.wide]}>
           {stepButton(-1)}
           <Touchable
             label={t('reports.filter.chooseDays', { period: rangeName(period) })}
@@ -109,6 +114,7 @@ const useStyles = paletteStyles((palette) => ({
     borderRadius: corner.pill,
     backgroundColor: palette.card,
   },
+  wide: { width: '100%' },
   name: {
     flexGrow: 1,
     flexShrink: 1,

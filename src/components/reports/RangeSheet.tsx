@@ -17,7 +17,7 @@ export function RangeSheet({ range, onPick, onClose }: RangeSheetProps): ReactNo
   const { t } = useTranslation();
   const [from, setFrom] = useState(range.from);
   const [to, setTo] = useState(range.to);
-  const years = String(limits.reportYears);
+  const years = limits.reportYears;
   const { error } = reportRangeSchema.safeParse({ from, to });
 
   function errorOf(field: keyof DayRange): string | undefined {

@@ -1,8 +1,8 @@
 import { bases } from '@hourwell/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeScope } from '@/reports/names';
 import { useAccount } from '@/stores/useAccount';
+import { useBusiness } from '@/stores/useRows';
 import { AppText } from '../AppText';
 import { Cluster } from '../Cluster';
 import { Page } from '../Page';
@@ -15,11 +15,10 @@ import { rowsOpener } from './openRows';
 import { OwedCard } from './OwedCard';
 import { PeriodPicker } from './PeriodPicker';
 import { Provisional } from './Provisional';
-import { ScopePickers } from './ScopePickers';
+import { ScopePickers, offersScope } from './ScopePickers';
 import { ShareButton } from './ShareButton';
 import { StatusCard } from './StatusCard';
 import { UnbilledCard } from './UnbilledCard';
-import { useNames } from './useNames';
 import { useReport } from './useReport';
 import { useReportChoice } from './useReportChoice';
 import { WeeksCard } from './WeeksCard';
@@ -27,7 +26,7 @@ import { WeeksCard } from './WeeksCard';
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation();
   const { sync } = useAccount();
-  const names = useNames();
+  const business = useBusiness();
   const choosing = useReportChoice();
   const { filter, basis, choose } = choosing;
   const read = useReport(filter, basis);
@@ -38,13 +37,11 @@ export function ReportsScreen(): ReactNode {
   return (
     <Page
       title={t('reports.title')}
-      subtitle={
-        updating ? t('reports.state.updating') : describeScope(names, filter, t('common.you'))
-      }
+      subtitle={updating ? t('reports.state.updating') : business.name}
       actions={<ShareButton filter={filter} read={read} />}
       onRefresh={() => sync.now().then(read.reload)}
     >
-      <ScopePickers choosing={choosing} />
+      {offersScope(choosing) && <ScopePickers choosing={choosing} />}
       <PeriodPicker choosing={choosing}>
         {report && (
           <Provisional when={updating}>

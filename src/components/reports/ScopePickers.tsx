@@ -8,13 +8,15 @@ import type { Choosing } from './useReportChoice';
 
 const EVERYWHERE = 'everywhere';
 
+export function offersScope({ branches, manages }: Choosing): boolean {
+  return manages || branches.length > 0;
+}
+
 /** Branch and practitioner, each only where there is a choice. */
 export function ScopePickers({ choosing }: { choosing: Choosing }): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
-  const { filter, branches, colleagues, choose } = choosing;
-  const manages = me.role === 'manager';
-  if (branches.length === 0 && !manages) return null;
+  const { filter, branches, manages, colleagues, choose } = choosing;
   return (
     <Cluster>
       {branches.length > 0 && (

@@ -20,8 +20,8 @@ import { LegendRow } from './LegendRow';
 import type { OpenRows } from './openRows';
 import { PieChart } from './PieChart';
 
-const PIE = { smallest: 116, stacked: 176, largest: 230 };
-const LEGEND = { words: 166, digit: 8 };
+const PIE = { smallest: 108, stacked: 176, largest: 230 };
+const LEGEND = { words: 172, digit: 8 };
 
 /** The pie takes what the legend leaves, and goes above it when that is too little. */
 function usePieSize(total: string): number {
@@ -71,13 +71,7 @@ export function StatusCard({ report, onOpen }: { report: Report; onOpen: OpenRow
             {shares.map((share) => (
               <LegendRow
                 key={share.status}
-                mark={
-                  <Icon
-                    name={statusIcons[share.status]}
-                    size={16}
-                    color={palette.status[share.status].mark}
-                  />
-                }
+                mark={<StatusMark status={share.status} />}
                 name={t(`status.${share.status}`)}
                 count={share.count}
                 percent={share.percent}
@@ -90,6 +84,15 @@ export function StatusCard({ report, onOpen }: { report: Report; onOpen: OpenRow
       )}
       {selected && <Kinds key={selected.status} share={selected} onOpen={onOpen} />}
     </ChartCard>
+  );
+}
+
+function StatusMark({ status }: { status: Status }): ReactNode {
+  const palette = usePalette();
+  return (
+    <View style={[styles.mark, { backgroundColor: palette.status[status].mark }]}>
+      <Icon name={statusIcons[status]} size={13} color={palette.card} />
+    </View>
   );
 }
 
@@ -146,6 +149,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderWidth: 1,
     borderRadius: corner.md,
+  },
+  mark: {
+    width: 18,
+    height: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.sm,
   },
   swatch: { width: 12, height: 12, borderRadius: 4 },
 });

@@ -47,7 +47,12 @@ export function WeeksCard({ report, onOpen }: WeeksProps): ReactNode {
       {blank ? (
         <NothingToChart icon="analytics-outline" text={t(`reports.bars.none.${report.basis}`)} />
       ) : (
-        <Weeks key={report.from + report.to} report={report} chart={chart} onOpen={onOpen} />
+        <Weeks
+          key={report.from + report.to + width}
+          report={report}
+          chart={chart}
+          onOpen={onOpen}
+        />
       )}
     </ChartCard>
   );

@@ -96,6 +96,7 @@ export const reports = {
     previousWeek: 'Previous week',
     nextWeek: 'Next week',
     whole: 'Full week',
+    running: 'So far',
     partial: 'Part of a week',
     ahead: 'Still to come',
     against: '{{amount}} in {{days}}',

@@ -31,7 +31,7 @@ export function lineSection(report: Report, currency: string): Markup {
       <path d="${grid}" stroke="${line}"/>
       <g fill="${inkFaint}" font-size="${SIZE.fontSize}">${labels}</g>
       <path d="${chart.previousLine}" stroke="${inkFaint}" stroke-dasharray="4 4"/>
-      <path d="${chart.line}" stroke="${accent}" stroke-width="2"/>
+      <path d="${chart.line}" stroke="${accent}" stroke-width="${chart.lineWidth}"/>
       <g stroke="${accent}" stroke-width="1.5">${dots}</g>
     </svg>
     <p class="key soft">
