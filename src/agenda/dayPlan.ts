@@ -9,6 +9,7 @@ import {
   readDiary,
   spanOf,
   spanOfDay,
+  subtractSpans,
   type Appointment,
   type Day,
   type Desk,
@@ -147,6 +148,11 @@ export function planDay(rows: RowReader, desk: Desk, day: Day, unplaced: Unplace
       sessions.filter(isTrace),
     ),
   };
+}
+
+/** The day's parts of a span that no card hides. */
+export function uncoveredParts(plan: DayPlan, span: Span): Span[] {
+  return subtractSpans(clipSpans([span], plan), plan.cards);
 }
 
 /** The time at the top of the grid when a day opens: the last hour, or just before work starts. */

@@ -6,7 +6,7 @@ export interface Lane {
   width: number;
 }
 
-const TRACE_WIDTH = { alone: 0.4, besideCard: 0.24 };
+const TRACE_WIDTH = { alone: 0.4, besideCard: 0.27 };
 /** Traces leave the greater part of their slots free to be tapped. */
 const ALL_TRACES_WIDTH = 0.48;
 

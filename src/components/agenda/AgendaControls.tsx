@@ -31,5 +31,5 @@ export function AgendaControls(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  views: { flexGrow: 1, maxWidth: '100%' },
+  views: { flexGrow: 1, flexShrink: 1, maxWidth: 420, marginLeft: 'auto' },
 });

@@ -54,7 +54,7 @@ export function DayGrid(parts: GridParts): ReactNode {
               <BlockedBand
                 key={block.row.id}
                 block={block}
-                zone={plan.zone}
+                plan={plan}
                 scale={scale}
                 offset={scroll.offset}
                 actions={actions}

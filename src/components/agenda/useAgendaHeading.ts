@@ -7,6 +7,11 @@ import { dotted } from '@/lib/phrases';
 import type { AgendaView } from '@/stores/selectionStore';
 import { useDayLoads } from './useDayLoads';
 
+/** On a narrow screen the line breaks between its phrases, not within one. */
+function unbroken(phrase: string): string {
+  return phrase.replaceAll(' ', '\u00a0');
+}
+
 /** The title of a view, and the line that sums it up. */
 export function useAgendaHeading(
   view: AgendaView,
@@ -20,7 +25,10 @@ export function useAgendaHeading(
   const year = day.slice(0, 4);
   const otherYear = !today.startsWith(year) && year;
   if (view === 'day')
-    return { title: formatDay(day), subtitle: dotted(otherYear, ...loads.flatMap(loadPhrases)) };
+    return {
+      title: formatDay(day),
+      subtitle: dotted(otherYear, ...loads.flatMap(loadPhrases).map(unbroken)),
+    };
   const counts = dotted(...countPhrases(loads)) || t('agenda.load.none');
   return { title: formatDay(day, 'month'), subtitle: dotted(otherYear, counts) };
 }

@@ -23,7 +23,7 @@ export const blocking = {
     andFollowing: '{{what}} and following',
   },
   everyWeekday: 'Sundays Mondays Tuesdays Wednesdays Thursdays Fridays Saturdays',
-  outside: 'This time is outside working hours.',
+  outside: 'Outside working hours',
   editHours: 'Edit hours',
   labels: { lunch: 'Lunch', supervision: 'Supervision', admin: 'Admin', travel: 'Travel' },
   otherLabel: 'Other…',
