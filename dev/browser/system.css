@@ -26,6 +26,11 @@ body {
 #root div {
   scrollbar-width: none;
 }
+/* On a phone a covered screen keeps its layout. Without one, its lists measure their rows as 0. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 
 .system {
   box-sizing: border-box;

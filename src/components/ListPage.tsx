@@ -1,7 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHeldWhileCovered } from '@/lib/useHeldWhileCovered';
 import { readingColumn, space } from '@/theme';
 import type { FixedPageProps } from './Page';
 import { PageFrame } from './page/PageFrame';
@@ -25,7 +24,7 @@ interface ListPageProps<Item>
 
 /** A page around a list of any length. Its children go between the title and the list. */
 export function ListPage<Item>({
-  items: currentItems,
+  items,
   keyOf,
   renderItem,
   layout = 'rows',
@@ -39,7 +38,6 @@ export function ListPage<Item>({
   ...heading
 }: ListPageProps<Item>): ReactNode {
   const { topBar, largeTitle, onScroll } = usePageHeader(heading);
-  const items = useHeldWhileCovered(currentItems);
   const refreshControl = usePullToRefresh(onRefresh);
   return (
     <PageFrame footer={footer}>

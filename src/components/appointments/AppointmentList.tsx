@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { groupByDay, type ListEntry } from '@/appointments/dayGroups';
 import { formatNearDay } from '@/lib/formatDays';
-import { useHeldWhileCovered } from '@/lib/useHeldWhileCovered';
 import { useNow } from '@/lib/useNow';
 import { useToday } from '@/lib/useToday';
 import { useRows } from '@/stores/useRows';
@@ -39,7 +38,6 @@ export function AppointmentList(): ReactNode {
   });
   const withStatus = (wanted: Status | null): typeof sessions =>
     sessions.filter(({ status }) => status === (wanted ?? status));
-  const entries = useHeldWhileCovered(groupByDay(withStatus(only)));
 
   function renderEntry(entry: ListEntry): ReactElement {
     if (entry.kind === 'day') {
@@ -78,7 +76,7 @@ export function AppointmentList(): ReactNode {
   return (
     <View style={styles.column}>
       <FlashList
-        data={entries}
+        data={groupByDay(withStatus(only))}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         renderItem={({ item }) => renderEntry(item)}

@@ -44,6 +44,11 @@ export function usePageHeader({
     ? { paddingTop: TOP_BAR_HEIGHT }
     : { paddingRight: actionsWidth + space.sm };
   const collapsesAt = back ? space.xxl : space.lg;
+  const caption = subtitle ? (
+    <AppText kind="caption" tone="soft">
+      {subtitle}
+    </AppText>
+  ) : null;
 
   return {
     onScroll: ({ nativeEvent }) => setCollapsed(nativeEvent.contentOffset.y > collapsesAt),
@@ -63,28 +68,26 @@ export function usePageHeader({
     ),
     largeTitle: (
       <View style={[styles.heading, clearOfBar]}>
-        {hero ? <View style={!back && styles.hero}>{hero}</View> : null}
+        {hero ? <View style={[styles.hero, !back && styles.heroOnTop]}>{hero}</View> : null}
         <View style={styles.line}>
           <View style={styles.titles}>
             <AppText role="heading" kind="display">
               {title}
             </AppText>
-            {subtitle ? (
-              <AppText kind="caption" tone="soft">
-                {subtitle}
-              </AppText>
-            ) : null}
+            {!titleActions && caption}
           </View>
           {titleActions}
         </View>
+        {titleActions ? caption : null}
       </View>
     ),
   };
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: space.lg, paddingTop: space.sm },
-  hero: { paddingTop: TOP_BAR_HEIGHT - space.sm },
+  heading: { paddingTop: space.sm },
+  hero: { paddingBottom: space.lg },
+  heroOnTop: { paddingTop: TOP_BAR_HEIGHT - space.sm },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   titles: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
 });
