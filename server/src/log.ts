@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type Logger } from 'pino';
 
 export type Log = Logger;
 
@@ -17,10 +17,12 @@ export function factsOf(error: unknown): ErrorFacts {
   return { type: error.name, code, constraint, stack };
 }
 
-/** JSON lines, to standard output unless another destination is given. */
-export function createLog(destination?: DestinationStream | false): Log {
-  return pino(
-    { enabled: destination !== false, serializers: { err: factsOf } },
-    destination || undefined,
-  );
+/** Writing each line by itself would cost a tenth of a light request. */
+function batchedOutput(): DestinationStream {
+  return destination({ sync: false, minLength: 4096, periodicFlush: 200 });
+}
+
+/** JSON lines, to standard output unless another stream is given. */
+export function createLog(stream: DestinationStream | false = batchedOutput()): Log {
+  return pino({ enabled: stream !== false, serializers: { err: factsOf } }, stream || undefined);
 }
