@@ -24,11 +24,12 @@ function listOf<Field extends string, Entry extends Record<Field, string>>(
     .max(most, `List at most ${most}`)
     .superRefine((entries, context) => {
       for (const field of uniqueFields) {
-        const values = entries.map((each) => foldKey(each[field]));
-        values.forEach((value, index) => {
-          if (values.indexOf(value) === index) return;
+        const seen = new Set<string>();
+        entries.forEach((each, index) => {
+          const value = foldKey(each[field]);
           const message = `${value} is listed twice`;
-          context.addIssue({ code: 'custom', path: [index, field], message });
+          if (seen.has(value)) context.addIssue({ code: 'custom', path: [index, field], message });
+          seen.add(value);
         });
       }
     });
