@@ -47,6 +47,13 @@ export function runAs(accountId: Id, rows: RowReader, command: Queued['command']
   return runCommand(rows, { business, actor, receivedAt: Date.parse(command.madeAt) }, command);
 }
 
+/** The rows as they would be had these commands gone through the way the user made them. */
+export function asMade(rows: RowReader, queue: Queued[]): RowReader {
+  const hoped = new Draft(rows);
+  for (const { made } of queue) hoped.apply(made);
+  return hoped;
+}
+
 /** Whether a command's input names the row. */
 export function names({ command }: Queued, id: Id): boolean {
   return Object.values(command.input).flat().includes(id);
@@ -66,9 +73,7 @@ function blockersOf(accountId: Id, rows: RowReader, earlier: Step[], queued: Que
   const dependsOn = (held: Queued[]): boolean => {
     const theirRows = held.flatMap(({ made }) => listRows(made));
     if (theirRows.some(({ row }) => names(queued, row.id))) return true;
-    const hoped = new Draft(rows);
-    for (const { made } of held) hoped.apply(made);
-    return runAs(accountId, hoped, queued.command).ok;
+    return runAs(accountId, asMade(rows, held), queued.command).ok;
   };
 
   const singly = chains.filter(({ held }) => dependsOn(held));

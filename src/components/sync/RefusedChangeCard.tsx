@@ -36,7 +36,7 @@ export function RefusedChangeCard({ queued, refusal }: RefusedChangeCardProps): 
   const remedy = useRows((rows) => remedyFor(rows, queued));
   const followers = useQueue(({ steps }) => waitingFor(steps, key))
     .map(wordsFor)
-    .map((words) => dotted(words.title, words.detail));
+    .map((words) => `• ${dotted(words.title, words.detail)}`);
   const { title, detail } = wordsFor(queued);
 
   function applyRemedy(): void {
