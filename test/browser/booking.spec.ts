@@ -129,7 +129,7 @@ test('a special price of 500 holds on its last day, and the day after costs 700'
     `/appointments/new?clientId=${ayla.id}&serviceId=${serviceId}`,
   );
   const price = phone.text(/^Price$/).locator('..');
-  await expect(price).toContainText('Covered by a package, 3 of 10 left');
+  await expect(price).toContainText('Covered by a package, session 8 of 10');
 
   await pickDate(phone, '2027-01-31');
   await expect(price).toHaveText('Price€500.00Special, ends 31 Jan');

@@ -139,3 +139,33 @@ test('shortened hours name the booking they strand, which stays unless it is mov
     },
   ]);
 });
+
+test('postponing past a special price shows both amounts first, and Undo restores the price', async ({
+  clinic,
+  open,
+}) => {
+  const ayla = await clinic.addClient('Ayla Demir');
+  await clinic.run('setSpecialPrice', {
+    clientId: ayla.id,
+    serviceId: clinic.individual.id,
+    amount: 50000,
+    endDate: '2027-01-17',
+  });
+  const session = await clinic.book(ayla, '10:00');
+  const phone = await open(clinic.me, `/appointments/${session.id}`);
+
+  await phone.tap('Postpone');
+  await phone.tap('Next week');
+  await phone.tap('Other time');
+  await phone.tap(radio(phone, '19:00'));
+  await expect(phone.button('Move')).toBeDisabled();
+  await phone.tap('Make available');
+  await expect(phone.text('The price changes from €500.00 to €700.00')).toBeVisible();
+  await phone.tap('Move');
+  await expect(phone.text('Moved to Mon 18 Jan, 19:00')).toBeVisible();
+
+  await phone.tap('Undo');
+  await onServer(clinic, [session]).toMatchObject([
+    { start: session.start, price: 50000, history: [{}, { action: 'move' }, { action: 'move' }] },
+  ]);
+});

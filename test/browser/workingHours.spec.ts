@@ -63,7 +63,7 @@ test('leave on 5–6 February blocks a booking on the 5th with its message, and 
   await phone.tap('Add leave');
   await phone.tap(/^First day: /);
   await phone.pickDay('2027-02-05');
-  await phone.tap('Last day: 5 Feb 2027');
+  await phone.tap('Last day: Fri 5 Feb');
   await phone.pickDay('2027-02-06');
   await phone.field('Reason').fill(' ');
   await phone.tap('Save leave');

@@ -1,4 +1,11 @@
-import { MINUTE_MS, packageFor, priceOn, specialPriceOf } from '@hourwell/core';
+import {
+  MINUTE_MS,
+  expectedPackage,
+  priceOn,
+  spanOfDay,
+  specialPriceOf,
+  toInstant,
+} from '@hourwell/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { startOf } from '@/booking/slots';
@@ -18,12 +25,17 @@ export function BookingTerms({ form: { wish, planning } }: { form: BookingForm }
   const clientId = wish.clientId ?? '';
   const start = startOf(wish, zone);
   const { price, priceSource } = priceOn(rows, clientId, service, wish.day);
-  const bought = packageFor(rows, { clientId, serviceId: service.id, day: wish.day });
+  const bought = expectedPackage(rows, {
+    clientId,
+    serviceId: service.id,
+    day: wish.day,
+    start: toInstant(start ?? spanOfDay(wish.day, zone).end),
+  });
 
   function source(): string {
     if (bought) {
       return t('booking.price.package', {
-        left: bought.totalSessions - bought.usedSessions,
+        session: bought.usedSessions + 1,
         of: bought.totalSessions,
       });
     }

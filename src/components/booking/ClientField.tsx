@@ -13,6 +13,8 @@ import { SelectField } from '../forms/SelectField';
 import { NewClientSheet } from '../clients/NewClientSheet';
 
 const RECENT_CLIENTS = 6;
+/** Every keystroke draws the matches again, so a large clinic gets no more than a small one. */
+const MOST_MATCHES = 12;
 
 interface ClientFieldProps {
   client: Client | undefined;
@@ -29,6 +31,8 @@ export function ClientField({ client, error, onChange }: ClientFieldProps): Reac
   const [adding, setAdding] = useState(false);
   const { clients, searching, total } = useClientSearch(query, includePassive ? 'all' : 'active');
   const recent = useRows((rows) => recentClients(rows, practitioner, now, RECENT_CLIENTS));
+  const listed = query ? clients.slice(0, MOST_MATCHES) : clients;
+  const more = clients.length - listed.length;
   const whyEmpty = total === 0 ? 'none' : 'noMatch';
 
   function choose(clientId: Id): void {
@@ -46,7 +50,7 @@ export function ClientField({ client, error, onChange }: ClientFieldProps): Reac
         error={error}
         value={client?.id}
         text={client?.name}
-        options={clients.map(({ id, name, phone, status }) => ({
+        options={listed.map(({ id, name, phone, status }) => ({
           value: id,
           label: name,
           detail: dotted(phone, status === 'passive' && t('booking.client.passive')),
@@ -58,6 +62,7 @@ export function ClientField({ client, error, onChange }: ClientFieldProps): Reac
           onChange: setQuery,
           autoFocus: true,
           noMatch: t(`booking.client.${searching ? 'searching' : whyEmpty}`),
+          footnote: more > 0 ? t('booking.client.more', { count: more }) : undefined,
           filters: (
             <Chip
               role="checkbox"

@@ -1,4 +1,4 @@
-import type { Appointment, Outcome } from '@hourwell/core';
+import { dayAt, daysBetween, type Appointment, type Outcome } from '@hourwell/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,6 +13,9 @@ import { AppText } from '../AppText';
 import { Cluster } from '../Cluster';
 import { ListRow } from '../ListRow';
 import { Tag } from '../Tag';
+
+/** In a full calendar the nearest time can be weeks away, which must not be accepted unseen. */
+const FAR_DAYS = 7;
 
 interface ClashRowProps {
   booking: Appointment;
@@ -46,7 +49,14 @@ export function ClashRow({ booking, decision, outcome, onPress }: ClashRowProps)
   const warnings = outcome?.ok ? (outcome.changes.warnings ?? []) : [];
   const caution =
     fate === 'decline' ? t('clashes.declineIsFinal') : briefWarnings(warnings, currency);
-  const note = refusal || caution;
+  const shift =
+    decision?.kind === 'move'
+      ? daysBetween(booking.day, dayAt(Date.parse(decision.start), branch.timezone))
+      : 0;
+  const count = Math.abs(shift);
+  const distance =
+    count >= FAR_DAYS && t(shift > 0 ? 'clashes.later' : 'clashes.earlier', { count });
+  const note = refusal || dotted(distance, caution);
 
   return (
     <ListRow title={title} label={spoken(title, was, fateInWords, note)} onPress={onPress}>

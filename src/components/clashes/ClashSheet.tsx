@@ -10,7 +10,7 @@ import { Sheet } from '../sheets/Sheet';
 import { ClashRow } from './ClashRow';
 import { DecisionSheet } from './DecisionSheet';
 import { useDecisions } from './useDecisions';
-import { tallyOf, useSaveDecisions, type ClosingChange } from './useSaveDecisions';
+import { useSaveDecisions, type ClosingChange } from './useSaveDecisions';
 
 const CHOICES = ['keep', 'move', 'cancel'] as const;
 
@@ -33,7 +33,8 @@ export function ClashSheet({ change, bookings, atFirst, onClose }: ClashSheetPro
   const [opened, setOpened] = useState<{ booking: Appointment; rows: RowReader } | null>(null);
 
   const count = bookings.length;
-  const { moved, cancelled } = tallyOf(decisions);
+  const moved = decisions.filter(({ kind }) => kind === 'move').length;
+  const cancelled = decisions.length - moved;
   const counts = { keep: count - decisions.length, move: moved, cancel: cancelled };
   const saving = moved > 0 && cancelled > 0 ? 'both' : (decisions[0]?.kind ?? 'keep');
   const placeOf = ({ id }: Appointment): number =>

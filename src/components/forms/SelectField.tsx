@@ -22,7 +22,7 @@ interface SelectFieldProps<Value extends OptionValue> extends PickerLook, OneOfP
   /** The chosen value in words, for when a search has left it out of `options`. */
   text?: string;
   /** A search box above the list. The caller narrows `options` itself. */
-  search?: SearchFieldProps & { noMatch: string; filters?: ReactNode };
+  search?: SearchFieldProps & { noMatch: string; filters?: ReactNode; footnote?: string };
   /** A button above the options that makes a new one. */
   create?: Action;
 }
@@ -118,7 +118,15 @@ export function SelectField<Value extends OptionValue>({
           )}
           search={Boolean(search ?? create)}
           renderInputSearch={() => listHead}
-          flatListProps={{ role: 'radiogroup', accessibilityLabel: look.label }}
+          flatListProps={{
+            role: 'radiogroup',
+            accessibilityLabel: look.label,
+            ListFooterComponent: search?.footnote ? (
+              <AppText kind="caption" tone="soft" centered style={styles.noMatch}>
+                {search.footnote}
+              </AppText>
+            ) : null,
+          }}
           activeColor={palette.wash}
           autoScroll={false}
           inverted={false}

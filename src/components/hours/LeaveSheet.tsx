@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatDayRange } from '@/lib/formatDays';
+import { dotted } from '@/lib/phrases';
 import { useToday } from '@/lib/useToday';
 import { useServices } from '@/services/services';
 import { useDesk } from '@/stores/useSelection';
@@ -57,7 +58,10 @@ export function LeaveSheet({ days, onClose }: LeaveSheetProps): ReactNode {
   return (
     <Sheet
       title={t('leave.add')}
-      subtitle={t('dates.days', { count: daysBetween(from, to) + 1 })}
+      subtitle={dotted(
+        formatDayRange({ from, to }, 'dateYear'),
+        t('dates.days', { count: daysBetween(from, to) + 1 }),
+      )}
       edited={isDirty}
       onClose={onClose}
       footer={
@@ -71,6 +75,7 @@ export function LeaveSheet({ days, onClose }: LeaveSheetProps): ReactNode {
         <DayField
           grow
           label={t('leave.from')}
+          dayStyle="short"
           value={from}
           onChange={(day) => {
             change('from', day);
@@ -80,7 +85,9 @@ export function LeaveSheet({ days, onClose }: LeaveSheetProps): ReactNode {
         <FormField
           control={control}
           name="to"
-          render={(field) => <DayField grow label={t('leave.to')} earliest={from} {...field} />}
+          render={(field) => (
+            <DayField grow label={t('leave.to')} dayStyle="short" earliest={from} {...field} />
+          )}
         />
       </Cluster>
       <FormTextField

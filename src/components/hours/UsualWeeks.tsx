@@ -47,7 +47,7 @@ export function UsualWeeks(): ReactNode {
           key={place}
           compact
           kind={place === 0 ? 'primary' : 'secondary'}
-          label={t('hours.start.week', { hours: day.map(rangeInWords).join(', ') })}
+          label={t('hours.start.week', { hours: day.map(rangeInWords).join(t('hours.start.and')) })}
           onPress={() => adopt(day)}
         />
       ))}

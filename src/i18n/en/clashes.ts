@@ -33,6 +33,8 @@ export const clashes = {
     cancel: 'Cancel the session',
     decline: 'Decline the request',
   },
+  later: '{{count}} days later',
+  earlier: '{{count}} days earlier',
   declineIsFinal: 'Undo does not bring back a declined request.',
   noRoom_one: '1 booking found no free time, so it stays booked.',
   noRoom_other: '{{count}} bookings found no free time, so they stay booked.',
@@ -44,8 +46,6 @@ export const clashes = {
     cancel: 'Save and cancel {{cancelled}}',
     both: 'Save, move {{moved}} and cancel {{cancelled}}',
   },
-  moved: '{{count}} moved',
-  cancelled: '{{count}} cancelled',
 } as const;
 
 export const checklist = {
