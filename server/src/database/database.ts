@@ -25,6 +25,8 @@ export class Database implements OnApplicationShutdown {
         keepAlive: true,
         connectionTimeoutMillis: WAIT_MS,
         lock_timeout: WAIT_MS,
+        // Compiling a large report's plan would take longer than running it.
+        options: '-c jit=off',
         // A process that vanishes in mid-write must not keep its business locked.
         idle_in_transaction_session_timeout: ABANDONED_AFTER_MS,
       },

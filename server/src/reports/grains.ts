@@ -3,8 +3,10 @@ import { addDays, monthsAround, type DayRange } from '@hourwell/core';
 type Grain = 'year' | 'month' | 'day';
 
 export interface Stretch extends DayRange {
-  grain: Grain;
+  grain: Grain | 'ever';
 }
+
+export const EVER: Stretch = { grain: 'ever', from: '-infinity', to: 'infinity' };
 
 /** Cuts a range into whole years, then whole months, then the days left at its ends. */
 export function stretchesOf({ from, to }: DayRange, grain: Grain = 'year'): Stretch[] {

@@ -1,5 +1,6 @@
 import {
   addDays,
+  bases,
   comparedRange,
   daysBetween,
   endingsOf,
@@ -21,10 +22,11 @@ import {
   type ReportQuery,
   type Tally,
 } from '@hourwell/core';
+import { EVER } from './grains';
 import { sumOf, type Measure, type Question, type Total } from './totals';
 
 export type QuestionName =
-  'period' | 'compared' | 'earlier' | 'practitioners' | 'branches' | 'weeks' | 'weeksBefore';
+  'period' | 'compared' | 'ever' | 'since' | 'practitioners' | 'branches' | 'weeks' | 'weeksBefore';
 
 /** The days that one report speaks of. */
 export interface Outline extends Pick<Report, 'from' | 'to' | 'basis' | 'today'> {
@@ -35,7 +37,7 @@ export interface Outline extends Pick<Report, 'from' | 'to' | 'basis' | 'today'>
   daysClipped: number;
 }
 
-const BEFORE_ANY_ROW = '1900-01-01';
+const AFTER_ANY_ROW = '2999-12-31';
 const LEADING: Measure[] = ['earned', 'billed', 'outstanding'];
 
 export function outlineOf(
@@ -66,7 +68,8 @@ export function questionsFor(outline: Outline): Record<QuestionName, Question | 
       measures: [...LEADING, ...statuses, ...unbilled, `${basis} by service`, 'earned by method'],
     },
     compared: compared && { days: compared, measures: [...LEADING, 'completed', 'noShow'] },
-    earlier: { days: { from: BEFORE_ANY_ROW, to: before.to }, measures: ['billed', 'earned'] },
+    ever: { days: EVER, measures: bases },
+    since: { days: { from, to: AFTER_ANY_ROW }, measures: bases },
     practitioners: { days, measures: [basis], by: 'practitioner' },
     branches: { days, measures: [basis], by: 'branch' },
     weeks: {
@@ -115,13 +118,12 @@ export function reportOf(outline: Outline, totals: Total<QuestionName>[], leaves
     },
   });
 
-  const figures = leading('period', { from, to });
-  const owedBefore = subtractMoney(
-    sum('earlier', 'billed').amount,
-    sum('earlier', 'earned').amount,
-  );
+  const unpaid = (question: QuestionName): Money =>
+    subtractMoney(sum(question, 'billed').amount, sum(question, 'earned').amount);
+
+  const owedBefore = subtractMoney(unpaid('ever'), unpaid('since'));
   return {
-    ...figures,
+    ...leading('period', { from, to }),
     basis,
     today,
     previous: compared && leading('compared', compared),
@@ -152,7 +154,7 @@ export function reportOf(outline: Outline, totals: Total<QuestionName>[], leaves
       noShow: sum('weeks', 'noShow', week).count,
     })),
     owedBefore,
-    owedAfter: subtractMoney(sumMoney([owedBefore, figures.billed]), figures.earned),
+    owedAfter: sumMoney([owedBefore, unpaid('period')]),
     uninvoiced: sum('period', 'uninvoiced'),
     unbilledNoShows: {
       ...sum('period', 'unbilledNoShows'),

@@ -9,7 +9,7 @@ import {
   type Tally,
 } from '@hourwell/core';
 import sql, { join, type Sql } from 'sql-template-tag';
-import { stretchesOf } from './grains';
+import { EVER, stretchesOf } from './grains';
 
 /** As the database's `report_entries` functions name them. */
 export type Measure =
@@ -26,7 +26,7 @@ export interface Question {
   days: DayRange;
   /** What the answer's keys are, in place of the measure's own. */
   by?: 'practitioner' | 'branch';
-  /** Also splits the answer into weeks, counted from this day. */
+  /** Splits the answer into weeks, counted from this day, and not by key. */
   weeksFrom?: Day;
 }
 
@@ -51,29 +51,25 @@ export function covers(scope: readonly Covered[]): Sql {
   return sql`"practitionerId" = ANY (${people}) AND (${join([common, ...further], ' OR ')})`;
 }
 
-/** Selects the `Total`s that answer the questions, reading as few stored totals as it can. */
-export function totalsFor(
-  scope: readonly Covered[],
-  questions: Record<string, Question | null>,
-): Sql {
-  const asked = Object.entries(questions).flatMap(([name, question]) => {
-    if (!question) return [];
-    const { measures, days, by = null, weeksFrom = null } = question;
-    return stretchesOf(days, weeksFrom ? 'day' : 'year').flatMap((stretch) =>
-      measures.map((measure) => ({ name, measure, by, weeksFrom, ...stretch })),
-    );
-  });
+type Named = Question & { name: string };
+
+/** One look-up for each measure and stretch, under a single plan however many there are. */
+function overallTotals(scope: readonly Covered[], questions: Named[]): Sql {
+  const asked = questions.flatMap(({ name, measures, days, by = null }) =>
+    (days === EVER ? [EVER] : stretchesOf(days)).flatMap((stretch) =>
+      measures.map((measure) => ({ name, measure, by, ...stretch })),
+    ),
+  );
   const each = (field: keyof (typeof asked)[number]): (string | null)[] =>
     asked.map((ask) => ask[field]);
   return sql`
-    SELECT asked.question, asked.measure, sums.*
+    SELECT asked.question, asked.measure, NULL::integer AS week, sums.*
     FROM unnest(
       ${each('name')}::text[], ${each('measure')}::text[], ${each('grain')}::text[],
-      ${each('from')}::date[], ${each('to')}::date[], ${each('by')}::text[], ${each('weeksFrom')}::date[]
-    ) AS asked (question, measure, grain, "from", "to", "by", "weeksFrom"),
+      ${each('from')}::date[], ${each('to')}::date[], ${each('by')}::text[]
+    ) AS asked (question, measure, grain, "from", "to", "by"),
     LATERAL (
-      SELECT (day - asked."weeksFrom") / 7 AS week,
-        CASE asked."by"
+      SELECT CASE asked."by"
           WHEN 'practitioner' THEN "practitionerId"::text
           WHEN 'branch' THEN "branchId"::text
           ELSE key
@@ -82,8 +78,34 @@ export function totalsFor(
       FROM "reportTotals"
       WHERE ${covers(scope)} AND grain = asked.grain AND measure = asked.measure
         AND day BETWEEN asked."from" AND asked."to"
-      GROUP BY 1, 2
+      GROUP BY 1
     ) sums`;
+}
+
+/** Weeks read every day's totals, so each gets a plan that knows how many days there are. */
+function weeklyTotals(scope: readonly Covered[], { name, measures, days, weeksFrom }: Named): Sql {
+  return sql`
+    SELECT ${name}::text, measure, (day - ${weeksFrom}::date) / 7, '', sum(count), sum(amount)
+    FROM "reportTotals"
+    WHERE ${covers(scope)} AND grain = 'day' AND measure = ANY (${measures})
+      AND day BETWEEN ${days.from} AND ${days.to}
+    GROUP BY 2, 3`;
+}
+
+/** Selects the `Total`s that answer the questions. */
+export function totalsFor(
+  scope: readonly Covered[],
+  questions: Record<string, Question | null>,
+): Sql {
+  const named = Object.entries(questions).flatMap(([name, asked]) =>
+    asked ? { name, ...asked } : [],
+  );
+  const overall = named.filter(({ weeksFrom }) => !weeksFrom);
+  const weekly = named.filter(({ weeksFrom }) => weeksFrom);
+  return join(
+    [overallTotals(scope, overall), ...weekly.map((asked) => weeklyTotals(scope, asked))],
+    ' UNION ALL ',
+  );
 }
 
 /** A selection as one JSON value, so that a single statement, and snapshot, can hold several. */

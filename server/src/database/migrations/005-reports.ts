@@ -7,9 +7,12 @@ function entriesOf(source: Source, rows: string, sign: 1 | -1): string {
 
 function addToTotals(...entries: string[]): string {
   return `INSERT INTO "reportTotals" AS totals
-    SELECT "practitionerId", grain, measure, date_trunc(grain, day::timestamp)::date,
+    SELECT "practitionerId", grain, measure,
+      CASE grain WHEN 'ever' THEN '-infinity' ELSE date_trunc(grain, day::timestamp)::date END,
       "branchId", key, sum(sign), sum(sign * amount)
-    FROM (${entries.join(' UNION ALL ')}) entries, unnest(ARRAY['day', 'month', 'year']) grain
+    FROM (${entries.join(' UNION ALL ')}) entries,
+      unnest(ARRAY['day', 'month', 'year', 'ever']) grain
+    WHERE grain <> 'ever' OR measure IN ('billed', 'earned')
     GROUP BY 1, 2, 3, 4, 5, 6
     HAVING sum(sign) <> 0 OR sum(sign * amount) <> 0
     ON CONFLICT ON CONSTRAINT one_total DO UPDATE
@@ -42,6 +45,7 @@ ${addToTotals(entriesOf(source, source, 1))};`;
 
 export const reports = `
 -- The sum of the entries of a day, of a month and of a year, each dated by its first day.
+-- Billed and earned also have a total over all time, from which a balance is worked back.
 CREATE TABLE "reportTotals" (
   "practitionerId" uuid NOT NULL,
   grain text COLLATE "C" NOT NULL,
