@@ -29,8 +29,8 @@ export function sharedBranchIds(viewer: Viewer, practitioner: Viewer): Id[] {
 export function seesClient(rows: RowReader, viewer: Viewer, clientId: Id): boolean {
   const addedBy = rows.get('clients', clientId)?.createdBy;
   return (
-    rows.where('attendance', 'clientId', clientId).some((record) => oversees(viewer, record)) ||
-    (!!addedBy && actsFor(viewer, rows.get('practitioners', addedBy)))
+    (!!addedBy && actsFor(viewer, rows.get('practitioners', addedBy))) ||
+    rows.where('attendance', 'clientId', clientId).some((record) => oversees(viewer, record))
   );
 }
 

@@ -63,8 +63,9 @@ export class RowSource {
     const ours = sql`${raw(businessColumnOf(table))} IS NOT DISTINCT FROM ${this.businessId}`;
     const head = raw(`SELECT '${table}' AS "table", json_agg(found) AS rows`);
     const rest = sql`FROM ${raw(`"${table}"`)} found WHERE ${ours} AND (${where})`;
-    return limit === undefined
-      ? sql`${head} ${rest}`
-      : sql`${head} FROM (SELECT * ${rest} ORDER BY id LIMIT ${limit}) found`;
+    if (limit === undefined) return sql`${head} ${rest}`;
+    // OFFSET 0 makes it filter first. For a small limit it would walk the whole table by id.
+    const first = sql`SELECT * FROM (SELECT * ${rest} OFFSET 0) matches ORDER BY id LIMIT ${limit}`;
+    return sql`${head} FROM (${first}) found`;
   }
 }
