@@ -1,7 +1,7 @@
 import {
   attendanceOf,
   holdsTime,
-  packageFor,
+  expectedPackage,
   spanOf,
   specialPriceOf,
   type Appointment,
@@ -24,7 +24,7 @@ export function describeTiming(session: Appointment, now: number): string | unde
 
 export function describePriceSource(rows: RowReader, session: Appointment): string {
   if (session.packageUseId) return t('tracking.price.covered');
-  if (holdsTime(session.status) && packageFor(rows, session))
+  if (holdsTime(session.status) && expectedPackage(rows, session))
     return t('tracking.price.willBeCovered');
   if (session.priceSource === 'service') return t('tracking.price.service');
   const special = specialPriceOf(rows, session.clientId, session.serviceId);
