@@ -47,11 +47,14 @@ export function lineField(maxLength: number): z.ZodString {
     .min(1, fieldMessages.required);
 }
 
-type Optional = z.ZodType<string | null, string | null | undefined>;
+type OptionalText = z.ZodPipe<
+  z.ZodOptional<z.ZodNullable<z.ZodString>>,
+  z.ZodTransform<string | null, string | null | undefined>
+>;
 
 /** Missing, null and empty all become null. */
-export function optional(field: z.ZodString) {
-  return field.nullish().transform((text) => text || null) satisfies Optional;
+export function makeOptional(field: z.ZodString): OptionalText {
+  return field.nullish().transform((text) => text || null);
 }
 
 function inKnownYears(text: string): boolean {
@@ -70,9 +73,9 @@ export const idField = z.guid().toLowerCase();
 export const keyField = lineField(limits.keyLength);
 export const nameField = lineField(limits.nameLength);
 export const reasonField = lineField(limits.reasonLength);
-export const optionalReasonField = optional(textField(limits.reasonLength));
+export const optionalReasonField = makeOptional(textField(limits.reasonLength));
 export const emailField = emailText.min(1, fieldMessages.email);
-export const optionalEmailField = optional(emailText);
+export const optionalEmailField = makeOptional(emailText);
 export const weekdayField = z.int().min(0).max(6);
 
 export const phoneField = textField(limits.phoneLength)

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { fieldMessages, idField, instantField, optional, textField } from '../fields';
+import { fieldMessages, idField, instantField, makeOptional, textField } from '../fields';
 import { limits } from '../limits';
 import { DAY_MS, HOUR_MS } from '../time/days';
 import { repeatSchema } from '../time/repeats';
@@ -16,7 +16,7 @@ const range = z
   });
 
 const kindField = z.enum(['blocked', 'available']);
-const labelField = optional(textField(limits.labelLength));
+const labelField = makeOptional(textField(limits.labelLength));
 
 const reach = {
   practitionerId: idField.optional(),

@@ -6,7 +6,7 @@ import {
   idField,
   moneyField,
   nameField,
-  optional,
+  makeOptional,
   optionalDayField,
   optionalEmailField,
   phoneField,
@@ -24,7 +24,7 @@ export const contactSchema = z.object({
   email: optionalEmailField,
 });
 export const clientDetailsSchema = contactSchema.extend({
-  notes: optional(textField(limits.notesLength)),
+  notes: makeOptional(textField(limits.notesLength)),
 });
 export const addClientSchema = clientDetailsSchema.extend({ id: idField });
 

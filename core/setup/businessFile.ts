@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { emailField, keyField, nameField, optional, textField, typedAmountField } from '../fields';
+import {
+  emailField,
+  keyField,
+  nameField,
+  makeOptional,
+  textField,
+  typedAmountField,
+} from '../fields';
 import { limits } from '../limits';
 import { approvals, roles } from '../rows/tables';
 import { DAY_MINUTES, SLOT_MINUTES } from '../time/clock';
@@ -40,7 +47,7 @@ function orElse<Output>(field: z.ZodType<Output>, fallback: Output): z.ZodType<O
 }
 
 const named = { key: keyField, name: nameField };
-const detailField = optional(textField(limits.invoiceDetailLength));
+const detailField = makeOptional(textField(limits.invoiceDetailLength));
 
 const branchSchema = knownFields({ ...named, timezone: typedZone });
 

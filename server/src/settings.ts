@@ -37,19 +37,19 @@ const serverSchema = databaseSchema.extend({
   DATABASE_POOL_SIZE: wholeNumber(1, 1000).optional(),
 });
 
-function withoutBlanks(environment: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
+function dropBlankValues(environment: NodeJS.ProcessEnv): NodeJS.Dict<string> {
   return Object.fromEntries(
     Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
   );
 }
 
 export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
-  return parseOrRefuse(databaseSchema, withoutBlanks(environment)).DATABASE_URL;
+  return parseOrRefuse(databaseSchema, dropBlankValues(environment)).DATABASE_URL;
 }
 
 /** Names every setting that is missing or faulty. */
 export function readSettings(environment: NodeJS.ProcessEnv): Settings & MailSettings {
-  const values = parseOrRefuse(serverSchema, withoutBlanks(environment));
+  const values = parseOrRefuse(serverSchema, dropBlankValues(environment));
   return {
     databaseUrl: values.DATABASE_URL,
     smtpUrl: values.SMTP_URL,
