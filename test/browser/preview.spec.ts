@@ -16,7 +16,11 @@ test('on a desktop the app has a phone’s width, and the panel plays the bookin
     serverUrl: server.url,
     setSignal() {},
   });
-  const { page } = await open(clinic.me, '/', { ...desktop, pages });
+  const { page } = await open(clinic.me, '/', {
+    ...desktop,
+    pages,
+    state: { pushPermission: 'granted' },
+  });
   const app = page.frameLocator('iframe');
   expect(await app.locator('body').evaluate(() => innerWidth)).toBe(390);
 

@@ -83,7 +83,8 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
       const gateway = await openGateway(pages, server.url);
       const signInAs = login && { email: login.email, password: login.password };
       const value = JSON.stringify({
-        state: { clockShift: server.clockShift, signInAs, ...state },
+        // A banner would cover the header, so a test that wants banners grants them.
+        state: { clockShift: server.clockShift, signInAs, pushPermission: 'denied', ...state },
       });
       const origins = [{ origin: gateway.url, localStorage: [{ name: PHONE_STATE_KEY, value }] }];
       const context = await browser.newContext({
