@@ -42,6 +42,7 @@ export function offsetShowing(
   offset: number,
   windowHeight: number,
 ): number {
+  'worklet';
   const showsTop = top - MARGIN;
   const showsBottom = top + height + MARGIN - windowHeight;
   const [least, most] = [Math.min(showsTop, showsBottom), Math.max(showsTop, showsBottom)];
