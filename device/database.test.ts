@@ -9,7 +9,12 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(),
 }));
 jest.mock('expo-crypto', () => ({
-  getRandomBytesAsync: async (count) => crypto.getRandomValues(new Uint8Array(count)),
+  AESEncryptionKey: {
+    async generate(bits = 256) {
+      const bytes = crypto.getRandomValues(Buffer.alloc(bits / 8));
+      return { encoded: async (encoding) => bytes.toString(encoding) };
+    },
+  },
 }));
 
 /** Like SQLCipher, the file takes the key of its first use and refuses any other at a read. */

@@ -1,16 +1,14 @@
-import { bytesToHex } from '@noble/hashes/utils';
-import { getRandomBytesAsync } from 'expo-crypto';
+import { AESEncryptionKey } from 'expo-crypto';
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { secrets } from './secrets';
 
 const FILE = 'hourwell.db';
 const KEY_NAME = 'hourwell.database-key.v1';
-const KEY_BYTES = 32;
 
-async function databaseKey(): Promise<string> {
+async function getOrCreateKey(): Promise<string> {
   const stored = await secrets.get(KEY_NAME);
   if (stored) return stored;
-  const key = bytesToHex(await getRandomBytesAsync(KEY_BYTES));
+  const key = await (await AESEncryptionKey.generate()).encoded('hex');
   await secrets.set(KEY_NAME, key);
   return key;
 }
@@ -34,7 +32,7 @@ async function unlock(key: string): Promise<SQLiteDatabase> {
 }
 
 export async function openDatabase(): Promise<SQLiteDatabase> {
-  const key = await databaseKey();
+  const key = await getOrCreateKey();
   try {
     return await unlock(key);
   } catch (error) {
