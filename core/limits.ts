@@ -13,6 +13,7 @@ export const limits = {
   earliestYear: 2000,
   latestYear: 2100,
   bookingMonths: 3,
+  undoBookingMinutes: 10,
   hourRangesPerWeek: 70,
   leaveDays: 366,
   overrideDays: 31,

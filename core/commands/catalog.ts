@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import * as booking from '../appointments/booking';
 import * as outcomes from '../appointments/outcomes';
 import { onAppointmentSchema } from '../appointments/record';
+import { undoBooking, undoBookingSchema } from '../appointments/undoBooking';
 import * as invoices from '../billing/invoices';
 import * as payments from '../billing/payments';
 import * as hours from '../calendar/hoursAndLeave';
@@ -35,6 +36,7 @@ function at<Schema extends z.ZodType>(
 /** Everything a practitioner can change: its route, its input and its rule. */
 export const commands = {
   book: at('POST /appointments', booking.bookSchema, booking.book),
+  undoBooking: at('DELETE /appointments/:id', undoBookingSchema, undoBooking),
   accept: at('POST /appointments/:id/accept', booking.acceptSchema, booking.accept),
   move: at('POST /appointments/:id/move', booking.moveSchema, booking.move),
   decline: at('POST /appointments/:id/decline', outcomes.declineSchema, outcomes.decline),

@@ -35,6 +35,10 @@ export const refusals = {
     '{{who}} changed this appointment first. It is now {{status}}, on {{day}} at {{start}}.',
   ],
   wrongStatus: [409, 'That cannot be done to an appointment that is {{status}}.'],
+  cannotUndoBooking: [
+    409,
+    'Only your own unchanged booking of the last {{minutes}} minutes can be undone. Cancel it instead.',
+  ],
   alreadyInvoiced: [409, 'This session is on an invoice. Void the invoice first.'],
   alreadyWaived: [409, 'The fee for this session is already waived.'],
   declinedForGood: [409, 'A declined request cannot be reopened. Book a new appointment instead.'],

@@ -41,6 +41,11 @@ export class AppointmentsController {
     return this.commands.run(sent);
   }
 
+  @CommandRoute('undoBooking')
+  undoBooking(@Sent() sent: SentCommand): Promise<Changes> {
+    return this.commands.run(sent);
+  }
+
   @CommandRoute('accept')
   accept(@Sent() sent: SentCommand): Promise<Changes> {
     return this.commands.run(sent);

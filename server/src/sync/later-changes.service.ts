@@ -17,6 +17,7 @@ import type { StoredTable } from '../database/row-models';
 import { Readers, withoutRepeats } from '../rows/readers.service';
 import { ofBusiness } from '../rows/row-source';
 import { clientWithTerms } from './companions';
+import { getRemovals, revokesClientAccess, type Tombstone } from './removals';
 
 const PAGE_ROWS = 1000;
 const PAGE_WRITES = 500;
@@ -29,10 +30,9 @@ interface LoggedWrite {
   key: string;
 }
 
-type Tombstone = TableRow & { version: number };
-
 export interface ChangesPage {
-  changes: Changes;
+  /** Null if the caller has lost access to a client, which requires a full reload. */
+  changes: Changes | null;
   version: number;
   more: boolean;
   applied: string[];
@@ -59,10 +59,11 @@ function changesFor(
   );
   const shown = visibleChanges(rows, actor, withoutRepeats([...written, ...introduced]));
   const present = new Set(listRows(shown).map(({ table, row }) => table + row.id));
-  const gone = tombstones
-    .filter((stone) => !present.has(stone.table + stone.row.id) && canSee(rows, actor, stone))
-    .map(({ table, row, version }) => ({ table, id: row.id, version }));
-  return gone.length > 0 ? { ...shown, removed: [...(shown.removed ?? []), ...gone] } : shown;
+  const removals = tombstones
+    .flatMap((tombstone) => getRemovals(rows, actor, tombstone))
+    .filter(({ table, id }) => !present.has(table + id));
+  if (removals.length === 0) return shown;
+  return { ...shown, removed: [...(shown.removed ?? []), ...removals] };
 }
 
 /** What has been written since a counter, as one caller may see it. */
@@ -99,7 +100,7 @@ export class LaterChanges {
     caller: SignedIn,
     { tables, since, version }: { tables: StoredTable[]; since: number; version: number },
     transaction: Transaction,
-  ): Promise<Changes> {
+  ): Promise<Changes | null> {
     const { businessId } = caller;
     const inPage = sql`version > ${since} AND version <= ${version}`;
     const reader = this.readers.open(caller, transaction);
@@ -114,6 +115,10 @@ export class LaterChanges {
         WHERE "businessId" = ${businessId} AND ${inPage}`,
       transaction,
     );
-    return reader.settle((rows) => changesFor(rows, caller.actor, written, tombstones));
+    return reader.settle((rows) =>
+      tombstones.some((tombstone) => revokesClientAccess(rows, caller.actor, tombstone))
+        ? null
+        : changesFor(rows, caller.actor, written, tombstones),
+    );
   }
 }

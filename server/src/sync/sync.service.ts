@@ -54,6 +54,7 @@ export class SyncService {
       version < caller.version
         ? await this.laterChanges.page(caller, version)
         : { changes: {}, version, more: false, applied: [] };
+    if (!changes) return this.startLoad(caller);
     const cursor = writeCursor({ epoch, version: page.version });
     return { ...changes, ...page, cursor, reset: false };
   }

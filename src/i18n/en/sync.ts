@@ -2,6 +2,7 @@ import type { CommandType } from '@hourwell/core';
 
 const changes = {
   book: 'New appointment',
+  undoBooking: 'Undone appointment',
   accept: 'Accepted request',
   move: 'Moved appointment',
   decline: 'Declined request',
