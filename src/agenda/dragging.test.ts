@@ -3,7 +3,7 @@ import { formatClockRange } from '@/lib/formatTimes';
 import { makePractice } from '../../core/test/practice';
 import { planDay } from './dayPlan';
 import { barredSpans, droppedSlot, sessionAt, stretchedSpan, withEdgeAt } from './dragging';
-import { edgeSpeed, offsetShowing, sideOf, turnOf } from './scrolling';
+import { edgeSpeed, getOffsetToShow, sideOf, turnOf } from './scrolling';
 
 const DAY = '2027-01-11';
 const planOf = ({ rows, me, main }) => planDay(rows, { practitionerId: me.id, branch: main }, DAY);
@@ -90,8 +90,8 @@ test('a swipe turns the page when it is long or quick, and not when it is taken 
 
 test('the grid moves no further than it must to show a selection', () => {
   const frame = { top: 1000, height: 88 };
-  expect([900, 500, 1200].map((offset) => offsetShowing(frame, offset, 300))).toEqual([
+  expect([900, 500, 1200].map((offset) => getOffsetToShow(frame, offset, 300))).toEqual([
     900, 820, 968,
   ]);
-  expect(offsetShowing({ top: 0, height: 2112 }, 900, 300)).toBe(900);
+  expect(getOffsetToShow({ top: 0, height: 2112 }, 900, 300)).toBe(900);
 });

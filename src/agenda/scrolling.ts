@@ -37,7 +37,7 @@ export function turnOf(travelled: number, velocity: number, width: number): Side
 const MARGIN = 32;
 
 /** The nearest offset that shows all of a frame. Of one too tall for that, any part will do. */
-export function offsetShowing(
+export function getOffsetToShow(
   { top, height }: { top: number; height: number },
   offset: number,
   windowHeight: number,

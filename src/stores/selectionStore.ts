@@ -1,4 +1,4 @@
-import type { Day, Id } from '@hourwell/core';
+import type { Day, Id, Span } from '@hourwell/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/services/device';
 
@@ -13,9 +13,11 @@ export interface Selection {
   view: AgendaView;
   /** Grows with each `showToday`, so that the agenda can scroll back to the current hour. */
   todayTaps: number;
+  /** A span of the selected day that the agenda scrolls into view once. */
+  scrollTarget: Span | null;
   chooseBranch(branchId: Id): void;
   choosePractitioner(practitionerId: Id): void;
-  setDay(day: Day): void;
+  setDay(day: Day | null, scrollTarget?: Span): void;
   setView(view: AgendaView): void;
   showDay(day: Day): void;
   showToday(): void;
@@ -36,13 +38,14 @@ export async function openSelection(
     day: null,
     view: 'day',
     todayTaps: 0,
+    scrollTarget: null,
     chooseBranch(branchId) {
       set({ branchId });
       // If this fails, the next start opens on another branch, and nothing is lost.
       preferences.set(branchKey(accountId), branchId).catch(() => undefined);
     },
     choosePractitioner: (practitionerId) => set({ practitionerId }),
-    setDay: (day) => set({ day }),
+    setDay: (day, scrollTarget) => set({ day, scrollTarget: scrollTarget ?? null }),
     setView: (view) => set({ view }),
     showDay: (day) => set({ day, view: 'day' }),
     showToday: () => set(({ todayTaps }) => ({ day: null, view: 'day', todayTaps: todayTaps + 1 })),

@@ -97,6 +97,20 @@ test('swipes and buttons lead through days, weeks and months, and back to today'
   await expect(phone.page.getByRole('img', { name: /^Now/ })).toBeInViewport();
 });
 
+test('an agenda left on today shows the new day after midnight', async ({
+  clinic,
+  clock,
+  open,
+}) => {
+  const phone = await open(clinic.me);
+  await phone.tap(radio(phone, /^Thursday 7 January/));
+
+  await phone.setInForeground(false);
+  await clock.set('2027-01-08T07:30:00+01:00');
+  await phone.setInForeground(true);
+  await expect(heading(phone, 'Fri 8 Jan')).toBeVisible();
+});
+
 test('a leave day gives its reason, and can be worked without ending the rest', async ({
   clinic,
   open,

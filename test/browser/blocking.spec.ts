@@ -29,9 +29,9 @@ async function offered(clinic: Clinic) {
 
 async function dragHandle(phone: Phone, edge: 'Start' | 'End', slots: number) {
   await phone.stillPicture();
-  await phone.swipe(phone.page.getByRole('slider', { name: `${edge} of the selection` }), {
-    y: slots * SLOT,
-  });
+  await phone.lift(phone.page.getByRole('slider', { name: `${edge} of the selection` }));
+  await phone.moveBy({ y: slots * SLOT });
+  await phone.release();
 }
 
 function blockLunch(clinic: Clinic, fields = {}) {
@@ -229,18 +229,23 @@ test('buttons alone block the rest of today and several days, and free one of th
   clinic,
   open,
 }) => {
+  await blockLunch(clinic, { start: clinic.at('12:30') });
   const phone = await open(clinic.me, '/', { viewport: { width: 320, height: 640 } });
 
+  async function expectAboveSheet(caption: string) {
+    const getTop = async (locator) => (await locator.boundingBox()).y;
+    const getGap = async () =>
+      (await getTop(phone.button('Close'))) - (await getTop(phone.text(caption)));
+    await expect(phone.button(/^Block \d/)).toBeInViewport();
+    await expect.poll(getGap).toBeGreaterThan(2 * SLOT);
+    await expect(phone.text(caption)).toBeInViewport();
+  }
+
   await phone.tap('Block or free time');
-  await phone.tap('Start: 12:30');
-  await phone.tap(radio(phone, '16:00'));
-  // Even on a small phone, the grid brings the selection into the room above the sheet.
-  const topOf = async (part) => (await part.boundingBox()).y;
-  const lastHandle = phone.page.getByRole('slider').last();
-  await expect
-    .poll(async () => (await topOf(phone.button('Close'))) - (await topOf(lastHandle)))
-    .toBeGreaterThan(SLOT);
-  await expect(phone.text('16:00–17:00 · 1 h')).toBeInViewport();
+  await expectAboveSheet('15:00–16:00 · 1 h');
+  await phone.tap('Start: 15:00');
+  await phone.tap(radio(phone, '17:00'));
+  await expectAboveSheet('17:00–18:00 · 1 h');
   await phone.tap('Rest of today');
   await phone.tap('Block 12:00–24:00');
   await expect.poll(() => offered(clinic)).toEqual([]);

@@ -24,6 +24,7 @@ import { MonthView } from './MonthView';
 import { NoHoursCard } from './NoHoursCard';
 import { OlderDaysLine } from './OlderDaysLine';
 import { useAgendaHeading } from './useAgendaHeading';
+import { useDayRollover } from './useDayRollover';
 import { WeekStrip } from './WeekStrip';
 
 export function AgendaScreen(): ReactNode {
@@ -41,6 +42,7 @@ export function AgendaScreen(): ReactNode {
   // A phone on its side has width to spare, and no height.
   const controlsBesideTitle = needsRail(useWindowDimensions()) && practitioners.length === 1;
 
+  useDayRollover(today);
   // Selected time belongs to the day and the desk on which it was selected.
   useEffect(() => selection.subscribe(() => store.getState().deselect()), [selection, store]);
 

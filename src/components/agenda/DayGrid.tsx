@@ -8,6 +8,7 @@ import { sheetIsUp } from '@/agenda/gridStore';
 import { frameOf } from '@/agenda/slots';
 import { useSelection } from '@/stores/useSelection';
 import { SelectionFrame } from '../blocking/SelectionFrame';
+import { SelectionHandles } from '../blocking/SelectionHandles';
 import { PressLockContext } from '../Touchable';
 import { BlockedBand } from './BlockedBand';
 import { GridCards } from './GridCards';
@@ -44,37 +45,41 @@ export function DayGrid(parts: GridParts): ReactNode {
   const lanesWidth = width - gutter - 2 * LANE_MARGIN;
 
   return (
-    <GestureDetector gesture={Gesture.Race(hold, swipe)} touchAction="pan-y">
-      <View collapsable={false} style={{ height: frameOf(scale, plan).height }}>
-        <GridGround plan={plan} scale={scale} />
-        <Animated.View style={[styles.time, { marginLeft: gutter }, pulled]}>
-          <PressLockContext value={swiping}>
-            <SlotButtons slots={plan.slots} scale={scale} actions={actions} />
-            {plan.blocks.map((block) => (
-              <BlockedBand
-                key={block.row.id}
-                block={block}
+    <View>
+      <GestureDetector gesture={Gesture.Race(hold, swipe)} touchAction="pan-y">
+        <View collapsable={false} style={{ height: frameOf(scale, plan).height }}>
+          <GridGround plan={plan} scale={scale} />
+          <Animated.View style={[styles.time, { marginLeft: gutter }, pulled]}>
+            <PressLockContext value={swiping}>
+              <SlotButtons slots={plan.slots} scale={scale} actions={actions} />
+              {plan.blocks.map((block) => (
+                <BlockedBand
+                  key={block.row.id}
+                  block={block}
+                  plan={plan}
+                  scale={scale}
+                  offset={scroll.offset}
+                  actions={actions}
+                />
+              ))}
+              <NowLine plan={plan} scale={scale} />
+
+              <GridCards
+                store={store}
                 plan={plan}
                 scale={scale}
-                offset={scroll.offset}
+                width={lanesWidth}
                 actions={actions}
               />
-            ))}
-            <NowLine plan={plan} scale={scale} />
-
-            <GridCards
-              store={store}
-              plan={plan}
-              scale={scale}
-              width={lanesWidth}
-              actions={actions}
-            />
-          </PressLockContext>
-          <LiftedSession store={store} plan={plan} scale={scale} width={lanesWidth} />
-          <SelectionFrame {...parts} />
-        </Animated.View>
-      </View>
-    </GestureDetector>
+            </PressLockContext>
+            <LiftedSession store={store} plan={plan} scale={scale} width={lanesWidth} />
+            <SelectionFrame {...parts} />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      {/* Outside the GestureDetector, so that a long press on a handle starts no new selection. */}
+      <SelectionHandles {...parts} />
+    </View>
   );
 }
 

@@ -1,29 +1,27 @@
 import type { Day } from '@hourwell/core';
-import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 import Animated, { useAnimatedScrollHandler } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { openingTime, planDay } from '@/agenda/dayPlan';
+import { planDay } from '@/agenda/dayPlan';
 import { sheetIsUp, type GridStore } from '@/agenda/gridStore';
-import { depthOf } from '@/agenda/slots';
 import { formatDayRange } from '@/lib/formatDays';
 import { dotted } from '@/lib/phrases';
-import { useServices } from '@/services/services';
 import { useUnplacedAppointments } from '@/stores/useQueue';
 import { useRows } from '@/stores/useRows';
-import { useDesk, useSelection } from '@/stores/useSelection';
-import { paletteStyles, readingColumn, space } from '@/theme';
+import { useDesk } from '@/stores/useSelection';
+import { paletteStyles, readingColumn } from '@/theme';
 import { BlockSheet } from '../blocking/BlockSheet';
 import { Strip } from '../Strip';
 import { DayGrid } from './DayGrid';
-import { GridFoot } from './GridFoot';
+import { GridOverlay } from './GridOverlay';
 import { useGridMeasures } from './gridMeasures';
 import { GridPrompts } from './GridPrompts';
 import { Hatching } from './Hatching';
 import { useGridScroll } from './useGridScroll';
+import { useInitialScroll } from './useInitialScroll';
 
 /** Lets the day's last slot be scrolled clear of the button that floats over it. */
 const FOOT_ROOM = 72;
@@ -32,10 +30,8 @@ export function DayView({ day, store }: { day: Day; store: GridStore }): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   const window = useSafeAreaFrame();
-  const { clock } = useServices();
   const { desk } = useDesk();
   const { slotHeight } = useGridMeasures();
-  const todayTaps = useSelection((selection) => selection.todayTaps);
   const unplaced = useUnplacedAppointments(desk.practitionerId);
   const plan = useRows((rows) => planDay(rows, desk, day, unplaced));
   const scale = { start: plan.start, end: plan.end, slotHeight };
@@ -51,16 +47,7 @@ export function DayView({ day, store }: { day: Day; store: GridStore }): ReactNo
     offset.set(contentOffset.y);
   });
 
-  // Once for each day that is opened, and not before the grid is on screen and can scroll.
-  const opening = [day, desk.practitionerId, desk.branch.id, todayTaps].join();
-  const opened = useRef<string>(null);
-  const onScreen = useIsFocused() && measuredWidth !== undefined;
-  useLayoutEffect(() => {
-    if (!onScreen || opened.current === opening) return;
-    opened.current = opening;
-    const y = Math.max(0, depthOf(plan, openingTime(plan, clock())) * slotHeight - space.md);
-    if (!store.getState().lift) view.current?.scrollTo({ y, animated: false });
-  });
+  useInitialScroll({ store, plan, scale, scroll }, measuredWidth !== undefined);
 
   useEffect(() => {
     if (!underSheet) covered.set(0);
@@ -106,7 +93,7 @@ export function DayView({ day, store }: { day: Day; store: GridStore }): ReactNo
           <DayGrid store={store} plan={plan} scale={scale} scroll={scroll} width={width} />
           <View style={[styles.foot, { height: underSheet ? window.height * 0.75 : FOOT_ROOM }]} />
         </Animated.ScrollView>
-        <GridFoot store={store} plan={plan} />
+        <GridOverlay store={store} plan={plan} />
       </View>
       {underSheet && <BlockSheet store={store} day={day} onHeight={onSheetHeight} />}
       <GridPrompts store={store} plan={plan} />

@@ -1,28 +1,20 @@
-import type { Span } from '@hourwell/core';
+import { overlaps, type Span } from '@hourwell/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { scrollTo, useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { captionOfSpan } from '@/agenda/draftWording';
-import { offsetShowing } from '@/agenda/scrolling';
+import { getOffsetToShow } from '@/agenda/scrolling';
 import { frameOf } from '@/agenda/slots';
 import { corner, paletteStyles, space } from '@/theme';
 import { LANE_MARGIN, NARROW_TEXT_SCALE } from '../agenda/gridMeasures';
 import type { GridParts } from '../agenda/useGridHold';
 import { AppText } from '../AppText';
-import { SelectionHandle } from './SelectionHandle';
 
-/** The selected time on the grid, with its range in words and a handle at each end. */
+/** Outlines the selected span on the grid and labels it with its time range. */
 export function SelectionFrame(parts: GridParts): ReactNode {
   const span = useStore(parts.store, ({ draft }) => draft?.span);
-  if (!span || frameOf(parts.scale, span).height === 0) return null;
-  return (
-    <>
-      <Outline span={span} {...parts} />
-      {span.start >= parts.plan.start && <SelectionHandle edge="start" span={span} {...parts} />}
-      {span.end <= parts.plan.end && <SelectionHandle edge="end" span={span} {...parts} />}
-    </>
-  );
+  return span && overlaps(span, parts.plan) && <Outline span={span} {...parts} />;
 }
 
 function Outline({ span, plan, scale, scroll }: GridParts & { span: Span }): ReactNode {
@@ -40,8 +32,8 @@ function Outline({ span, plan, scale, scroll }: GridParts & { span: Span }): Rea
     (shown) => {
       'worklet';
       if (shown <= 0) return;
-      const wanted = offsetShowing({ top, height }, offset.get(), shown);
-      if (wanted !== offset.get()) scrollTo(view, 0, wanted, true);
+      const targetOffset = getOffsetToShow({ top, height }, offset.get(), shown);
+      if (targetOffset !== offset.get()) scrollTo(view, 0, targetOffset, true);
     },
   );
   const inView = useAnimatedStyle(() => ({
@@ -67,7 +59,6 @@ const useStyles = paletteStyles((palette) => ({
     left: LANE_MARGIN - 2,
     right: LANE_MARGIN - 2,
     alignItems: 'flex-start',
-
     borderWidth: 2,
     borderColor: palette.accent,
     borderRadius: corner.sm + 2,

@@ -1,64 +1,73 @@
-import type { Span } from '@hourwell/core';
+import { overlaps, type Span } from '@hourwell/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 import { withEdgeAt, type Edge } from '@/agenda/dragging';
 import { wallRangeOf } from '@/agenda/ranges';
 import { depthOf } from '@/agenda/slots';
 import { useHaptic } from '@/lib/useHaptic';
 import { TOUCH_TARGET, corner, paletteStyles, space } from '@/theme';
+import { useGridMeasures } from '../agenda/gridMeasures';
 import { useGridDrag } from '../agenda/useGridDrag';
 import type { GridParts } from '../agenda/useGridHold';
 
-const adjustments = [{ name: 'increment' }, { name: 'decrement' }];
+const SLIDER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-interface SelectionHandleProps extends GridParts {
+/** Renders a drag handle for each edge of the selection that is within the displayed day. */
+export function SelectionHandles(parts: GridParts): ReactNode {
+  const styles = useStyles();
+  const { gutter } = useGridMeasures();
+  const { store, plan } = parts;
+  const span = useStore(store, ({ draft }) => draft?.span);
+  if (!span || !overlaps(span, plan)) return null;
+  return (
+    <View style={[styles.layer, { left: gutter }]}>
+      {span.start >= plan.start && <Handle edge="start" span={span} {...parts} />}
+      {span.end <= plan.end && <Handle edge="end" span={span} {...parts} />}
+    </View>
+  );
+}
+
+interface HandleProps extends GridParts {
   edge: Edge;
   span: Span;
 }
 
-export function SelectionHandle({
-  edge,
-  span,
-  store,
-  plan,
-  scale,
-  scroll,
-  width,
-}: SelectionHandleProps): ReactNode {
+function Handle({ edge, span, store, plan, scale, scroll, width }: HandleProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const haptic = useHaptic();
-  const depth = depthOf(plan, span[edge]);
-  const top = depth * scale.slotHeight;
+  const slotOffset = depthOf(plan, span[edge]);
+  const top = slotOffset * scale.slotHeight;
 
-  function moveTo(line: number): void {
-    if (store.getState().setSpan(withEdgeAt(plan, span, edge, line))) haptic('tick');
+  function moveEdge(lineIndex: number): void {
+    if (store.getState().setSpan(withEdgeAt(plan, span, edge, lineIndex))) haptic('tick');
   }
 
-  const drag = useGridDrag({
+  const dragGesture = useGridDrag({
     scroll,
     scale,
     width,
     top,
     onStart: () => haptic('lift'),
-    onReach: ({ line }) => moveTo(line),
+    onReach: ({ line }) => moveEdge(line),
   });
 
   return (
-    <GestureDetector gesture={drag}>
+    <GestureDetector gesture={dragGesture}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t(`blocking.handles.${edge}`)}
         aria-valuemin={0}
         aria-valuemax={plan.slots.length}
-        aria-valuenow={Math.round(depth)}
+        aria-valuenow={Math.round(slotOffset)}
         aria-valuetext={wallRangeOf(span, plan.zone)[edge]}
-        accessibilityActions={adjustments}
+        accessibilityActions={SLIDER_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
-          moveTo(Math.round(depth) + (nativeEvent.actionName === 'increment' ? 1 : -1))
+          moveEdge(Math.round(slotOffset) + (nativeEvent.actionName === 'increment' ? 1 : -1))
         }
         collapsable={false}
         style={[styles.handle, styles[edge], { top: top - TOUCH_TARGET / 2 }]}
@@ -70,6 +79,7 @@ export function SelectionHandle({
 }
 
 const useStyles = paletteStyles((palette) => ({
+  layer: { position: 'absolute', top: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   handle: {
     position: 'absolute',
     width: TOUCH_TARGET + space.lg,

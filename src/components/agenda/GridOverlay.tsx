@@ -14,22 +14,22 @@ import { Notice } from '../Notice';
 import { useToast } from '../toasts';
 import { useLanding } from './useLanding';
 
-interface GridFootProps {
+interface GridOverlayProps {
   store: GridStore;
   plan: DayPlan;
 }
 
-/** Floats over the foot of the grid: the button that selects time, or the verdict on a drag. */
-export function GridFoot({ store, plan }: GridFootProps): ReactNode {
+/** Overlays the grid with the selection button, or with the drop validation during a drag. */
+export function GridOverlay({ store, plan }: GridOverlayProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { clock } = useServices();
   const lift = useStore(store, (state) => state.lift);
-  const selecting = useStore(store, ({ draft }) => draft !== null);
-  const underToast = useToast(({ toast }) => toast !== null);
+  const hasSelection = useStore(store, ({ draft }) => draft !== null);
+  const hasToast = useToast(({ toast }) => toast !== null);
 
-  if (lift?.phase === 'moved') return <Verdict store={store} plan={plan} lift={lift} />;
-  if (lift || selecting) return null;
+  if (lift?.phase === 'moved') return <DropNotice store={store} plan={plan} lift={lift} />;
+  if (lift || hasSelection) return null;
   return (
     <Chip
       icon="lock-closed-outline"
@@ -39,18 +39,18 @@ export function GridFoot({ store, plan }: GridFootProps): ReactNode {
         if (plan.leaves.length > 0) store.setState({ prompt: { kind: 'leave' } });
         else store.getState().select(suggestedSpan(plan, clock()));
       }}
-      style={[styles.floating, underToast && styles.aboveToast]}
+      style={[styles.floating, hasToast && styles.aboveToast]}
     />
   );
 }
 
-function Verdict({ store, plan, lift }: GridFootProps & { lift: Lift }): ReactNode {
+function DropNotice({ store, plan, lift }: GridOverlayProps & { lift: Lift }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { currency } = useBusiness();
   const { refusal, warning } = useLanding(store, plan, lift);
   return (
-    <View style={[styles.floating, styles.verdict]}>
+    <View style={[styles.floating, styles.dropNotice]}>
       {refusal && <Notice tone="error" icon="ban" text={describeRefusal(refusal, currency)} />}
       {warning && <Notice tone="warning" text={describeWarning(warning, currency)} />}
       {!refusal && !warning && (
@@ -68,5 +68,12 @@ const useStyles = paletteStyles(() => ({
     boxShadow: '0 2px 10px rgba(0, 0, 0, 0.18)',
   },
   aboveToast: { bottom: 88 },
-  verdict: { left: space.md, bottom: space.lg, borderRadius: corner.md, pointerEvents: 'none' },
+  // Positioned above the grid, so that it never overlaps the touch or the dragged card.
+  dropNotice: {
+    left: space.md,
+    bottom: '100%',
+    marginBottom: 1,
+    borderRadius: corner.md,
+    pointerEvents: 'none',
+  },
 }));
