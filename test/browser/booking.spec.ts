@@ -43,6 +43,32 @@ test('a recent client is booked from an empty slot in three taps, with their las
   );
 });
 
+test('Undo deletes a new booking without leaving a cancelled session', async ({ clinic, open }) => {
+  await clinic.addClient('Ayla Demir');
+  const phone = await open(clinic.me);
+  await phone.tap('10:00, Free');
+  await phone.tap('Ayla Demir');
+  await phone.tap('Save');
+  await savedSessions(clinic).toHaveLength(1);
+
+  await phone.tap('Undo');
+  await expect(phone.button('10:00, Free')).toBeVisible();
+  await savedSessions(clinic).toEqual([]);
+});
+
+test('the agenda scrolls to a new booking that is outside the visible hours', async ({
+  clinic,
+  open,
+}) => {
+  await clinic.addClient('Ayla Demir');
+  const phone = await open(clinic.me);
+  await phone.tap('New appointment');
+  await phone.tap('Ayla Demir');
+  await phone.tap(radio(phone, '17:00'));
+  await phone.tap('Save');
+  await expect(phone.button(/^Ayla Demir, 17:00–18:00/)).toBeInViewport({ ratio: 1 });
+});
+
 test('on 10 January, 11 April is refused as too far ahead and 10 April is booked', async ({
   clinic,
   open,

@@ -1,9 +1,10 @@
-import type { Service } from '@hourwell/core';
+import { spanOf, type Service } from '@hourwell/core';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { BookingLink } from '@/booking/bookingLink';
 import { intentsOfPlan, planBooking, whyDayIsOut } from '@/booking/bookingPlan';
+import { createUndoIntents } from '@/booking/bookingUndo';
 import { formatDay } from '@/lib/formatDays';
 import { formatClockRange, formatDuration, formatMoment } from '@/lib/formatTimes';
 import { dotted } from '@/lib/phrases';
@@ -57,7 +58,7 @@ export function BookingPage({ link, services, usualService }: BookingPageProps):
   const refusal = whyDayIsOut(planning, wish.day) ?? first?.refusal ?? null;
   const count = refusal ? 1 : Math.max(1, dates.filter((date) => !date.refusal).length);
 
-  function save(): void {
+  function saveBooking(): void {
     if (form.saved) return;
     if (!client || !first) {
       haptic('refused');
@@ -66,12 +67,13 @@ export function BookingPage({ link, services, usualService }: BookingPageProps):
       return;
     }
     const when = formatMoment(first.session.start, branch.timezone);
-    if (
-      !act(intentsOfPlan(dates), { done: t('booking.booked', { name: client.name, when, count }) })
-    )
-      return;
+    const isSaved = act(intentsOfPlan(dates), {
+      done: t('booking.booked', { name: client.name, when, count }),
+      undo: createUndoIntents,
+    });
+    if (!isSaved) return;
     form.markSaved();
-    setAgendaDay(wish.day);
+    setAgendaDay(wish.day, spanOf(first.session));
     leave();
   }
 
@@ -92,7 +94,11 @@ export function BookingPage({ link, services, usualService }: BookingPageProps):
             <BookingWarnings dates={dates} />
           )}
           {tried && !first && !refusal && <Notice tone="error" text={t('booking.startMissing')} />}
-          <Button label={t('booking.save', { count })} disabled={refusal !== null} onPress={save} />
+          <Button
+            label={t('booking.save', { count })}
+            disabled={refusal !== null}
+            onPress={saveBooking}
+          />
         </>
       }
     >
