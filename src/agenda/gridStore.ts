@@ -1,4 +1,4 @@
-import type { Day, Id, Span } from '@hourwell/core';
+import type { Day, Id, Leave, Span } from '@hourwell/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Elsewhere, Session } from './dayPlan';
 import { readyLabels } from './draftWording';
@@ -16,7 +16,8 @@ export interface Lift {
 export type Prompt =
   | { kind: 'quickActions'; appointmentId: Id }
   | { kind: 'elsewhere'; booking: Elsewhere }
-  | { kind: 'leave' };
+  | { kind: 'leave' }
+  | { kind: 'editLeave'; leave: Leave };
 
 /** What the user is doing on the grid. It lies outside React, so a drag redraws only its own part. */
 export interface GridState {

@@ -1,30 +1,21 @@
 import { addDays, type Day, type Id, type Intent, type Leave } from '@hourwell/core';
+import { replaceLeaves } from '@/hours/replaceLeaves';
 
-function adding({ id, practitionerId, branchId, from, to, reason }: Leave): Intent {
-  return { type: 'addLeave', input: { id, practitionerId, branchId, from, to, reason } };
-}
-
-function removing({ id }: Leave): Intent {
-  return { type: 'removeLeave', input: { id } };
-}
-
-/**
- * Takes one day out of the leave that covers it, and puts it back. What stays is added before
- * anything is removed, so that no other day can be booked in between.
- */
-export function withoutLeaveOn(
+/** The intents that remove `day` from the `leaves` that cover it, and those that undo this. */
+export function removeLeaveDay(
   day: Day,
   leaves: Leave[],
   newId: () => Id,
 ): { intents: Intent[]; undo: Intent[] } {
-  const rest = leaves
+  const remainingLeaves = leaves
     .flatMap((leave) => [
       { ...leave, id: newId(), to: addDays(day, -1) },
       { ...leave, id: newId(), from: addDays(day, 1) },
     ])
     .filter(({ from, to }) => from <= to);
+  const restoredLeaves = leaves.map((leave) => ({ ...leave, id: newId() }));
   return {
-    intents: [...rest.map(adding), ...leaves.map(removing)],
-    undo: [...leaves.map((leave) => adding({ ...leave, id: newId() })), ...rest.map(removing)],
+    intents: replaceLeaves(leaves, remainingLeaves),
+    undo: replaceLeaves(remainingLeaves, restoredLeaves),
   };
 }

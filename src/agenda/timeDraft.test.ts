@@ -2,7 +2,7 @@ import { spanOf } from '@hourwell/core';
 import { expect, test } from 'vitest';
 import { makePractice } from '../../core/test/practice';
 import { describeDays, describeRepeat } from './draftWording';
-import { withoutLeaveOn } from './leaveDay';
+import { removeLeaveDay } from './leaveDay';
 import { wallRangeOf, withWallRange } from './ranges';
 import { daysOfDraft, draftOf, editOf, intentOf, readDraft } from './timeDraft';
 
@@ -121,7 +121,7 @@ test('a day is taken out of the middle of leave, and Undo puts it back', () => {
     for (const { type, input } of intents) practice.run(type, input);
     return practice.rows.all('leaves').map(({ from, to, reason }) => `${from} ${to} ${reason}`);
   };
-  const { intents, undo } = withoutLeaveOn(DAY, leaves, practice.newId);
+  const { intents, undo } = removeLeaveDay(DAY, leaves, practice.newId);
   expect(after(intents)).toEqual(['2027-01-13 2027-01-13 Flu', '2027-01-15 2027-01-17 Flu']);
   expect(after(undo)).toEqual(['2027-01-13 2027-01-17 Flu']);
 });

@@ -92,3 +92,41 @@ test('leave on 5–6 February blocks a booking on the 5th with its message, and 
     .poll(async () => (await clinic.rows()).all('leaves'))
     .toMatchObject([{ from: '2027-02-05', to: '2027-02-06', branchId: null }]);
 });
+
+test.describe('with sick leave today', () => {
+  const getLeaves = async (clinic) => (await clinic.rows()).all('leaves');
+
+  test.beforeEach(({ clinic }) =>
+    clinic.run('addLeave', {
+      id: clinic.newId(),
+      from: '2027-01-10',
+      to: '2027-01-10',
+      reason: 'Sick',
+    }),
+  );
+
+  test('the leave is extended from the agenda', async ({ clinic, open }) => {
+    const phone = await open(clinic.me);
+    await phone.tap(/^On leave · Sick/);
+    await phone.tap('Edit leave');
+    await phone.tap(/^Last day: /);
+    await phone.pickDay('2027-01-12');
+    await phone.expectAccessible();
+    await phone.tap('Save leave');
+
+    await expect
+      .poll(() => getLeaves(clinic))
+      .toMatchObject([{ from: '2027-01-10', to: '2027-01-12', reason: 'Sick' }]);
+  });
+
+  test('Undo restores the leave as it was before an edit', async ({ clinic, open }) => {
+    const phone = await open(clinic.me, '/working-hours');
+    await phone.tap(/^10 Jan 2027, Sick/);
+    await phone.tap(radio(phone, 'Family'));
+    await phone.tap('Save leave');
+    await expect.poll(() => getLeaves(clinic)).toMatchObject([{ reason: 'Family' }]);
+
+    await phone.tap('Undo');
+    await expect.poll(() => getLeaves(clinic)).toMatchObject([{ reason: 'Sick' }]);
+  });
+});

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { DayPlan, Elsewhere } from '@/agenda/dayPlan';
 import type { GridStore } from '@/agenda/gridStore';
-import { withoutLeaveOn } from '@/agenda/leaveDay';
+import { removeLeaveDay } from '@/agenda/leaveDay';
 import { formatDay, formatDayRange } from '@/lib/formatDays';
 import { formatClockRange } from '@/lib/formatTimes';
 import { dotted } from '@/lib/phrases';
 import { useServices } from '@/services/services';
 import { useSelection } from '@/stores/useSelection';
 import { QuickActionsSheet } from '../appointments/QuickActionsSheet';
+import { LeaveSheet } from '../hours/LeaveSheet';
 import { Notice } from '../Notice';
 import { MenuSheet, type MenuItem } from '../sheets/MenuSheet';
 import { useAct } from '../sync/useAct';
@@ -20,7 +21,8 @@ export function GridPrompts({ store, plan }: { store: GridStore; plan: DayPlan }
   const prompt = useStore(store, (state) => state.prompt);
   const onClose = (): void => store.setState({ prompt: null });
   if (!prompt) return null;
-  if (prompt.kind === 'leave') return <LeaveMenu plan={plan} onClose={onClose} />;
+  if (prompt.kind === 'leave') return <LeaveMenu store={store} plan={plan} onClose={onClose} />;
+  if (prompt.kind === 'editLeave') return <LeaveSheet leave={prompt.leave} onClose={onClose} />;
   if (prompt.kind === 'elsewhere')
     return <ElsewhereMenu plan={plan} booking={prompt.booking} onClose={onClose} />;
   return <QuickActionsSheet appointmentId={prompt.appointmentId} onClose={onClose} />;
@@ -31,13 +33,15 @@ interface MenuProps {
   onClose: () => void;
 }
 
-function LeaveMenu({ plan: { day, leaves }, onClose }: MenuProps): ReactNode {
+function LeaveMenu({ store, plan, onClose }: MenuProps & { store: GridStore }): ReactNode {
+  const { day, leaves } = plan;
+  const [firstLeave] = leaves;
   const { t } = useTranslation();
   const { newId } = useServices();
   const act = useAct();
 
   function workOnDay(): void {
-    const { intents, undo } = withoutLeaveOn(day, leaves, newId);
+    const { intents, undo } = removeLeaveDay(day, leaves, newId);
     act(intents, { done: t('agenda.leave.ended', { day: formatDay(day) }), undo: () => undo });
   }
 
@@ -55,6 +59,14 @@ function LeaveMenu({ plan: { day, leaves }, onClose }: MenuProps): ReactNode {
             : undefined,
           disabled: leaves.length === 0,
           onPress: workOnDay,
+        },
+        {
+          icon: 'create-outline',
+          label: t('leave.edit'),
+          disabled: !firstLeave,
+          onPress: () => {
+            if (firstLeave) store.setState({ prompt: { kind: 'editLeave', leave: firstLeave } });
+          },
         },
         {
           icon: 'airplane-outline',

@@ -21,6 +21,7 @@ export function LeaveList(): ReactNode {
   const remove = useRemoveLeave();
   const { practitioner, branches } = useDesk();
   const [adding, setAdding] = useState(false);
+  const [editedLeave, setEditedLeave] = useState<Leave | null>(null);
   const [withPast, setWithPast] = useState(false);
   const leaves = useRows((rows) => rows.where('leaves', 'practitionerId', practitioner.id));
   const coming = leaves
@@ -28,7 +29,7 @@ export function LeaveList(): ReactNode {
     .sort((a, b) => a.from.localeCompare(b.from));
   const past = leaves.filter(({ to }) => to < today).sort((a, b) => b.from.localeCompare(a.from));
 
-  function row(leave: Leave): ReactNode {
+  function renderRow(leave: Leave): ReactNode {
     const days = formatDayRange(leave, 'dateYear');
     const where = leave.branchId
       ? branches.find(({ id }) => id === leave.branchId)?.name
@@ -41,6 +42,7 @@ export function LeaveList(): ReactNode {
         tile={leave.to < today ? 'neutral' : 'info'}
         title={days}
         detail={dotted(leave.reason, length, practitioner.branchIds.length > 1 && where)}
+        onPress={() => setEditedLeave(leave)}
         controls={
           <IconButton
             kind="plain"
@@ -67,14 +69,15 @@ export function LeaveList(): ReactNode {
             detail={t('leave.noneDetail')}
           />
         )}
-        {coming.map(row)}
-        {withPast && past.map(row)}
+        {coming.map(renderRow)}
+        {withPast && past.map(renderRow)}
       </RowGroup>
       <Button kind="secondary" icon="add" label={t('leave.add')} onPress={() => setAdding(true)} />
       {past.length > 0 && !withPast && (
         <Button kind="quiet" label={t('leave.showPast')} onPress={() => setWithPast(true)} />
       )}
       {adding && <LeaveSheet onClose={() => setAdding(false)} />}
+      {editedLeave && <LeaveSheet leave={editedLeave} onClose={() => setEditedLeave(null)} />}
     </>
   );
 }

@@ -1,7 +1,8 @@
-import { addLeaveSchema, daysBetween, type DayRange, type Intent } from '@hourwell/core';
+import { addLeaveSchema, daysBetween, type Leave } from '@hourwell/core';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { replaceLeaves } from '@/hours/replaceLeaves';
 import { formatDayRange } from '@/lib/formatDays';
 import { dotted } from '@/lib/phrases';
 import { useToday } from '@/lib/useToday';
@@ -23,22 +24,25 @@ const USUAL_REASONS = ['holiday', 'sick', 'training', 'family'] as const;
 const EVERY_BRANCH = 'all';
 
 interface LeaveSheetProps {
-  days?: DayRange;
+  /** The leave to edit. Saving replaces it with a new row. */
+  leave?: Leave;
   onClose: () => void;
 }
 
-export function LeaveSheet({ days, onClose }: LeaveSheetProps): ReactNode {
+export function LeaveSheet({ leave, onClose }: LeaveSheetProps): ReactNode {
   const { t } = useTranslation();
   const act = useAct();
   const today = useToday();
   const { practitioner, branches } = useDesk();
-  const [id] = useState(useServices().newId);
-  const whose = { id, practitionerId: practitioner.id };
+  const { newId } = useServices();
+  const [id] = useState(newId);
+  const ids = { id, practitionerId: practitioner.id };
   const { control, handleSubmit, setValue } = useSchemaForm(addLeaveSchema, {
-    ...whose,
-    ...(days ?? { from: today, to: today }),
-    reason: t('leave.reasons.holiday'),
-    branchId: null,
+    ...ids,
+    from: leave?.from ?? today,
+    to: leave?.to ?? today,
+    reason: leave?.reason ?? t('leave.reasons.holiday'),
+    branchId: leave?.branchId ?? null,
   });
   const [from, to, reason, branchId] = useWatch({
     control,
@@ -48,16 +52,22 @@ export function LeaveSheet({ days, onClose }: LeaveSheetProps): ReactNode {
   const change = (name: 'from' | 'to' | 'reason' | 'branchId', value: string | null): void =>
     setValue(name, value, { shouldDirty: true, shouldValidate: true });
 
-  const intents: Intent[] = [{ type: 'addLeave', input: { ...whose, from, to, reason, branchId } }];
+  const newLeaves = [{ ...ids, from, to, reason, branchId: branchId ?? null }];
+  const oldLeaves = leave ? [leave] : [];
+  const intents = replaceLeaves(oldLeaves, newLeaves);
   const options: Required<ActOptions> = {
-    done: t('leave.saved', { days: formatDayRange({ from, to }) }),
-    undo: () => ({ type: 'removeLeave', input: { id } }),
+    done: t(leave ? 'leave.changed' : 'leave.saved', { days: formatDayRange({ from, to }) }),
+    undo: () =>
+      replaceLeaves(
+        newLeaves,
+        oldLeaves.map((oldLeave) => ({ ...oldLeave, id: newId() })),
+      ),
   };
   const save = handleSubmit(() => act(intents, options) && onClose());
 
   return (
     <Sheet
-      title={t('leave.add')}
+      title={t(leave ? 'leave.edit' : 'leave.add')}
       subtitle={dotted(
         formatDayRange({ from, to }, 'dateYear'),
         t('dates.days', { count: daysBetween(from, to) + 1 }),

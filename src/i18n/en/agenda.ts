@@ -63,7 +63,7 @@ export const agenda = {
     why: 'Nothing can be booked on a leave day.',
     work: 'Work on this day',
     restStays: 'The rest of the leave stays',
-    manage: 'Manage leave',
+    manage: 'See all leave',
     ended: '{{day}} is no longer leave',
   },
   older: {

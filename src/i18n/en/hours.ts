@@ -25,6 +25,7 @@ export const hours = {
 export const leave = {
   title: 'Leave',
   add: 'Add leave',
+  edit: 'Edit leave',
   none: 'No leave planned',
   noneDetail: 'Days of leave cannot be booked.',
   showPast: 'Show past leave',
@@ -36,6 +37,7 @@ export const leave = {
   allBranches: 'All branches',
   save: 'Save leave',
   saved: 'Leave added for {{days}}',
+  changed: 'Leave changed to {{days}}',
   remove: 'Remove leave on {{days}}',
   removed: 'Leave on {{days}} removed',
 } as const;
