@@ -3,6 +3,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
   addDays,
+  recordReminders,
   registerForEvent,
   type Notification,
 } from '@hourwell/core';
@@ -10,6 +11,8 @@ import type { Caseload, Offer } from './Caseload';
 import { THU, TUE } from './rota';
 import type { Simulation } from './Simulation';
 import { bookSession, firstFreeFrom, requestSession } from './treatment';
+
+export const SAMPLE_SUMMARY_TIME = '07:30';
 
 const withMaya = { practitioner: 'maya', branch: 'riverside', service: 'intake' };
 
@@ -35,7 +38,7 @@ const declined = [
   { week: -2, reason: 'No weekly place is free at that time' },
 ];
 
-/** What reaches the practitioners from outside: requests, a manager's booking and events. */
+/** Schedules the requests, manager's booking, events and summary that create notifications. */
 export function planInbox(caseload: Caseload): void {
   const { sim } = caseload;
   const { present, today } = sim;
@@ -71,6 +74,9 @@ export function planInbox(caseload: Caseload): void {
     const registration = { id: sim.newId(), practitionerId: referral.who.id, title };
     sim.at(present - daysAgo * DAY_MS, () => sim.asPlatform(registerForEvent, registration));
   }
+
+  const summary = { practitionerId: referral.who.id, day: today };
+  sim.at(sim.timeOf(today, SAMPLE_SUMMARY_TIME), () => sim.asPlatform(recordReminders, [summary]));
 }
 
 /** Everyone has read all but the last few hours' notifications. */

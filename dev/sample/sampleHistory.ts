@@ -2,7 +2,7 @@ import type { Changes } from '@hourwell/core';
 import type { BusinessSetup } from '../../server/src/index';
 import { planCalendar } from './calendars';
 import { Caseload } from './Caseload';
-import { planInbox, readOldNotifications } from './inbox';
+import { SAMPLE_SUMMARY_TIME, planInbox, readOldNotifications } from './inbox';
 import { planOpenings } from './openings';
 import { planRegulars } from './regulars';
 import { rotas } from './rota';
@@ -24,7 +24,7 @@ export function sampleHistory(setup: BusinessSetup, now: number): Changes {
   planInbox(caseload);
   sim.playToPresent();
   readOldNotifications(sim);
-  sim.run(sim.practitioner('maya'), 'changeSettings', { summaryTime: '07:30' });
+  sim.run(sim.practitioner('maya'), 'changeSettings', { summaryTime: SAMPLE_SUMMARY_TIME });
 
   const history = sim.rows.changes();
   // The server numbers invoices in the order in which it gets them.

@@ -1,13 +1,13 @@
-import type { Notification } from '@hourwell/core';
+import { MINUTE_MS, type Notification } from '@hourwell/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatRelative } from '@/lib/formatTimes';
-import { dotted, spoken } from '@/lib/phrases';
+import { formatRelative, formatRoughly } from '@/lib/formatTimes';
+import { spoken } from '@/lib/phrases';
 import { isUnread } from '@/notifications/inbox';
 import { appointmentOf, payloadOf } from '@/notifications/wording';
 import { useRows } from '@/stores/useRows';
-import { corner, paletteStyles } from '@/theme';
+import { corner, paletteStyles, space } from '@/theme';
 import { AppText } from '../AppText';
 import { ListRow } from '../ListRow';
 import { kindIcons } from './kindIcons';
@@ -25,39 +25,43 @@ export function NotificationRow({
   const styles = useStyles();
   const markRead = useMarkRead();
   const openSubject = useOpenSubject();
-  const { payload, unread, client } = useRows((rows) => {
+  const { payload, unread, clientName } = useRows((rows) => {
     const appointment = appointmentOf(rows, notification);
     return {
       payload: payloadOf(rows, notification),
       unread: isUnread(rows, notification),
-      client: appointment && rows.get('clients', appointment.clientId)?.name,
+      clientName: appointment && rows.get('clients', appointment.clientId)?.name,
     };
   });
-  const detail = dotted(client, payload.body);
-  const age = formatRelative(Math.min(Date.parse(notification.createdAt), now), now);
+  const { title, body } = payload;
+  const ageMs = Math.max(now - Date.parse(notification.createdAt), 0);
+  const relativeTime = formatRelative(now - ageMs, now);
 
   return (
     <ListRow
       icon={kindIcons[notification.kind]}
       tile={unread ? 'info' : 'neutral'}
-      title={payload.title}
-      detail={detail}
-      label={spoken(unread && t('notifications.unread'), payload.title, detail, age)}
+      title={title}
+      detail={clientName ? `${clientName}\n${body}` : body}
+      label={spoken(unread && t('notifications.unread'), title, clientName, body, relativeTime)}
       chevron={false}
-      trailing={<View style={[styles.dot, unread && styles.unread]} />}
+      trailing={
+        <View style={styles.age}>
+          <AppText kind="caption" tone={unread ? 'accent' : 'faint'} maxFontSizeMultiplier={1.3}>
+            {ageMs < MINUTE_MS ? relativeTime : formatRoughly(ageMs)}
+          </AppText>
+          {unread && <View style={styles.dot} />}
+        </View>
+      }
       onPress={() => {
         markRead([notification.id]);
         openSubject(payload);
       }}
-    >
-      <AppText kind="caption" tone="faint">
-        {age}
-      </AppText>
-    </ListRow>
+    />
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
-  dot: { width: 10, height: 10, borderRadius: corner.pill },
-  unread: { backgroundColor: palette.accent },
+  age: { alignSelf: 'flex-start', alignItems: 'flex-end', gap: space.sm, paddingTop: 2 },
+  dot: { width: 10, height: 10, borderRadius: corner.pill, backgroundColor: palette.accent },
 }));

@@ -23,7 +23,7 @@ export function NotificationsScreen(): ReactNode {
   return (
     <ListPage
       title={t('places.notifications')}
-      subtitle={count > 0 ? t('notifications.unreadCount', { count }) : t('profile.allRead')}
+      subtitle={count > 0 ? t('notifications.unreadCount', { count }) : t('notifications.allRead')}
       actions={
         count > 0 && (
           <Button

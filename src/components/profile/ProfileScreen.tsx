@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '@/lib/phrases';
+import { dotted, spoken } from '@/lib/phrases';
 import { useBusiness, useMe, useRows } from '@/stores/useRows';
 import { useSignOut } from '../auth/useSignOut';
 import { Avatar } from '../Avatar';
@@ -44,7 +44,11 @@ export function ProfileScreen(): ReactNode {
           icon="notifications-outline"
           tile="info"
           title={t('places.notifications')}
-          detail={count > 0 ? t('notifications.unreadCount', { count }) : t('profile.allRead')}
+          detail={t('profile.notifications')}
+          label={spoken(
+            t('places.notifications'),
+            count > 0 && t('notifications.unreadCount', { count }),
+          )}
           trailing={<CountBadge count={count} />}
           onPress={() => router.navigate('/notifications')}
         />

@@ -2,7 +2,7 @@ export const notifications = {
   request: 'New request',
   change: {
     request: 'New request',
-    book: '{{name}} booked a session for you',
+    book: '{{name}} booked a session',
     accept: '{{name}} accepted a request',
     decline: '{{name}} declined a request',
     move: '{{name}} moved a session',
@@ -34,6 +34,7 @@ export const notifications = {
   },
   unread: 'Unread',
   unreadCount: '{{count}} unread',
+  allRead: 'Nothing new',
   readAll: 'Mark all read',
   none: {
     title: 'No notifications yet',

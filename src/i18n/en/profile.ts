@@ -2,7 +2,7 @@ export const profile = {
   roles: { practitioner: 'Practitioner', manager: 'Manager' },
   branches: 'Branches',
   workingHours: 'Your usual week and leave',
-  allRead: 'Nothing new',
+  notifications: 'Requests and reminders',
   trainings: {
     title: 'Trainings',
     none: 'Trainings that your business records for you appear here.',
@@ -21,9 +21,9 @@ export const profile = {
     course: 'Course reminders',
     frequency: { off: 'Off', daily: 'Daily', weekly: 'Weekly' },
     courseAbout: {
-      off: 'None about pending trainings',
-      daily: 'Every day at {{time}}, while a training is pending',
-      weekly: 'Every {{weekday}} at {{time}}, while a training is pending',
+      off: 'No reminders of pending trainings',
+      daily: 'Pending trainings, daily at {{time}}',
+      weekly: 'Pending trainings, {{weekday}}s at {{time}}',
     },
   },
   thisPhone: 'This phone',
@@ -33,7 +33,7 @@ export const profile = {
 export const lock = {
   title: 'Face recognition',
   support: {
-    available: 'Asked for at start and after {{count}} minutes away',
+    available: 'At start and after {{count}} minutes away',
     noHardware: 'This phone has no face or fingerprint sensor.',
     notEnrolled: 'Set up your face or fingerprint in the phone’s settings first.',
     denied: 'Hourwell is not allowed to use it. Allow it in the phone’s settings.',
@@ -42,7 +42,7 @@ export const lock = {
   notTurnedOn: 'You were not recognised, so face recognition stays off.',
   notSaved: 'This phone could not store the setting. Free some space and try again.',
   prompt: 'Sign in to Hourwell',
-  lead: 'Sign in as {{email}} to carry on.',
+  lead: 'Sign in as {{email}}',
   useFace: 'Sign in with face recognition',
   usePassword: 'Use password',
   failed_one: 'You were not recognised. 1 try is left.',
