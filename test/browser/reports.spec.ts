@@ -136,7 +136,7 @@ test('the last figures stay while new ones come, and offline they show with thei
   await expect(phone.button(/^Earned,/)).toHaveCount(0);
   await phone.tap('Next period');
   await expect(phone.button(/^Earned, €3,000,/)).toBeVisible();
-  await expect(phone.text(/^Offline. These figures are from Thu 7 Jan, 12:\d\d.$/)).toBeVisible();
+  await expect(phone.text(/^Offline. Figures as of Thu 7 Jan, 12:\d\d.$/)).toBeVisible();
   await phone.goOnline();
   await expect(phone.text(/^Offline/)).toHaveCount(0);
 });

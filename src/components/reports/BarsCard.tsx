@@ -40,13 +40,14 @@ export function BarsCard({ report, onOpen }: { report: Report; onOpen: OpenRows 
 
   return (
     <ChartCard title={t(`reports.bars.title.${by}`)} total={total}>
-      <Segments
-        label={t('reports.bars.groupBy')}
-        options={offered.map((value) => ({ value, label: t(`reports.bars.groups.${value}`) }))}
-        value={by}
-        onChange={setChosen}
-        style={styles.groupings}
-      />
+      <View style={styles.groupings}>
+        <Segments
+          label={t('reports.bars.groupBy')}
+          options={offered.map((value) => ({ value, label: t(`reports.bars.groups.${value}`) }))}
+          value={by}
+          onChange={setChosen}
+        />
+      </View>
       {bars.length === 0 && (
         <NothingToChart icon="bar-chart-outline" text={t(`reports.bars.none.${figure}`)} />
       )}

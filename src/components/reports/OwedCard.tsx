@@ -64,6 +64,6 @@ const useStyles = paletteStyles((palette) => ({
     justifyContent: 'flex-end',
     columnGap: space.sm,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  name: { flexGrow: 1, flexShrink: 1 },
   note: { paddingBottom: space.sm },
 }));

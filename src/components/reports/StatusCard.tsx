@@ -32,7 +32,6 @@ function usePieSize(total: string): number {
 
 export function StatusCard({ report, onOpen }: { report: Report; onOpen: OpenRows }): ReactNode {
   const { t } = useTranslation();
-  const palette = usePalette();
   const haptic = useHaptic();
   const [chosen, setChosen] = useState<Status>();
   const shares = statusShares(report);

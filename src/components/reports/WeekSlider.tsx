@@ -64,6 +64,8 @@ export function WeekSlider({
         aria-valuetext={reading}
         accessibilityActions={Object.keys(actions).map((name) => ({ name }))}
         onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.()}
+        // VoiceOver's double tap is reported here, not as the `activate` action.
+        onAccessibilityTap={onOpen}
         collapsable={false}
       >
         {children}

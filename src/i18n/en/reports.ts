@@ -129,7 +129,7 @@ export const reports = {
   state: {
     updating: 'Updating…',
     loading: 'Adding up…',
-    offline: 'Offline. These figures are from {{moment}}.',
+    offline: 'Offline. Figures as of {{moment}}.',
     stale: 'These figures are from {{moment}} and could not be updated.',
     neverRead: 'This phone has no figures for these days yet. They appear once you are online.',
     unsent_one: '{{count}} unsent change is not in these figures yet.',
