@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { seesClient, visibleChanges } from '../index';
 import { makePractice } from '../test/practice';
 
@@ -37,7 +37,32 @@ test('a manager’s booking brings a client to a second practitioner', () => {
     { ...forColleague, hours: [{ weekday: 1, start: '9:00', end: '12:00' }] },
     asManager,
   );
+  p.book('2027-01-12 10:00');
   expect(seesClient(p.rows, p.colleague, p.client.id)).toBe(false);
   p.run('book', p.booking('2027-01-11 10:00', forColleague), asManager);
   expect(seesClient(p.rows, p.colleague, p.client.id)).toBe(true);
+});
+
+describe('a client added by a colleague who also works outside the manager’s branches', () => {
+  test('is hidden from the manager before any appointment', () => {
+    const { rows, manager, client } = makePractice();
+    expect(seesClient(rows, manager, client.id)).toBe(false);
+  });
+
+  test('stays hidden while all appointments are at the other branch', () => {
+    const { rows, manager, client, annex, book } = makePractice();
+    book('2027-01-11 10:00', { branchId: annex.id });
+    expect(seesClient(rows, manager, client.id)).toBe(false);
+  });
+
+  test('becomes visible with an appointment at the manager’s branch', () => {
+    const { rows, manager, client, main, book } = makePractice();
+    book('2027-01-11 10:00', { branchId: main.id });
+    expect(seesClient(rows, manager, client.id)).toBe(true);
+  });
+});
+
+test('a manager of all of a colleague’s branches sees the clients whom that colleague added', () => {
+  const { rows, manager, me, client } = makePractice();
+  expect(seesClient(rows, { ...manager, branchIds: me.branchIds }, client.id)).toBe(true);
 });

@@ -26,10 +26,23 @@ export function sharedBranchIds(viewer: Viewer, practitioner: Viewer): Id[] {
   );
 }
 
-export function seesClient(rows: RowReader, viewer: Viewer, clientId: Id): boolean {
-  const addedBy = rows.get('clients', clientId)?.createdBy;
+/** Oneself, or for a manager a colleague who works at none but the manager's branches. */
+function overseesEveryBranch(viewer: Viewer, practitioner: Viewer): boolean {
   return (
-    (!!addedBy && actsFor(viewer, rows.get('practitioners', addedBy))) ||
+    actsFor(viewer, practitioner) &&
+    sharedBranchIds(viewer, practitioner).length === practitioner.branchIds.length
+  );
+}
+
+/**
+ * A client row names no branch. If its creator also works outside the manager's branches, the
+ * client may belong there, so the manager sees them only after an appointment that they oversee.
+ */
+export function seesClient(rows: RowReader, viewer: Viewer, clientId: Id): boolean {
+  const creatorId = rows.get('clients', clientId)?.createdBy;
+  const creator = creatorId ? rows.get('practitioners', creatorId) : undefined;
+  return (
+    (creator !== undefined && overseesEveryBranch(viewer, creator)) ||
     rows.where('attendance', 'clientId', clientId).some((record) => oversees(viewer, record))
   );
 }

@@ -88,12 +88,10 @@ describe('an Idempotency-Key', () => {
   });
 
   test('does not bring back rows that its sender may no longer see', async () => {
-    const { maya, ruth, booking, change } = await makeClinic(server);
+    const { maya, ruth, book, booking, change } = await makeClinic(server);
+    await book('2027-01-12 10:00');
     const forMaya = booking('2027-01-11 10:00', { practitionerId: maya.id });
-    expect(Object.keys(await ruth.run('book', forMaya, { key: 'k' }))).toEqual([
-      'attendance',
-      'appointments',
-    ]);
+    expect(await ruth.run('book', forMaya, { key: 'k' })).toHaveProperty('appointments');
 
     await change((file) => (file.practitioners[2].role = 'practitioner'));
 

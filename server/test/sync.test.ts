@@ -138,7 +138,8 @@ describe('a later pull', () => {
   });
 
   test('removes a row, and brings it back under the same id', async () => {
-    const { maya, ruth, client, ids } = await makeClinic(server);
+    const { maya, ruth, client, ids, book } = await makeClinic(server);
+    await book('2027-01-11 10:00');
     const price = { clientId: client.id, serviceId: ids.individual };
     await maya.run('setSpecialPrice', { ...price, amount: 50000 });
     await Promise.all([maya.pull(), ruth.pull()]);
@@ -215,7 +216,8 @@ describe.each([
   });
 
   test('brings a client who becomes visible with their prices and packages', async () => {
-    const { maya, jonas, ruth, client, ids, file, booking } = await pulledClinic();
+    const { maya, jonas, ruth, client, ids, file, book, booking } = await pulledClinic();
+    await book('2027-01-12 10:00');
     await maya.run('setSpecialPrice', { clientId: client.id, serviceId: ids.couples, amount: 1 });
     const grant = { key: 'p', client: client.id, service: 'individual', totalSessions: 5 };
     await server.admin.grantPackage(file.key, grant);

@@ -70,7 +70,8 @@ test('an interrupted first load shows its progress and goes on where it stopped'
 
 test("a manager who loses the role loses their colleagues' rows, and keeps the queue", async () => {
   const server = new FakeServer();
-  const { manager, client, newId } = server.practice;
+  const { manager, client, newId, book } = server.practice;
+  book('2027-01-11 10:00');
   const phone = new TestPhone(makeFakeServices(server));
   await phone.signIn(manager);
   expect(phone.rows.get('clients', client.id)).toBeDefined();
