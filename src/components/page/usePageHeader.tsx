@@ -8,6 +8,9 @@ import { AppText } from '../AppText';
 import { ProfileButton } from '../profile/ProfileButton';
 import { TOP_BAR_HEIGHT, TopBar } from './TopBar';
 
+/** A longer title, such as a long client name, uses the smaller `title` text style. */
+const MAX_DISPLAY_TITLE_LENGTH = 22;
+
 export interface PageHeading {
   title: string;
   subtitle?: string;
@@ -44,6 +47,7 @@ export function usePageHeader({
     ? { paddingTop: TOP_BAR_HEIGHT }
     : { paddingRight: actionsWidth + space.sm };
   const collapsesAt = back ? space.xxl : space.lg;
+  const titleKind = title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display';
   const caption = subtitle ? (
     <AppText kind="caption" tone="soft">
       {subtitle}
@@ -71,7 +75,7 @@ export function usePageHeader({
         {hero ? <View style={[styles.hero, !back && styles.heroOnTop]}>{hero}</View> : null}
         <View style={styles.line}>
           <View style={styles.titles}>
-            <AppText role="heading" kind="display">
+            <AppText role="heading" kind={titleKind}>
               {title}
             </AppText>
             {!titleActions && caption}
