@@ -25,37 +25,40 @@ export function Segments<Value extends OptionValue>({
   const haptic = useHaptic();
   const { fontScale } = useWindowDimensions();
   const roomy = options.length <= MOST_ROOMY || fontScale >= WRAPS_AT_SCALE;
+  // Without the outer view, Yoga stretches the track across the whole of a parent row.
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={chosen}
-            label={option.label}
-            onPress={() => {
-              haptic('tick');
-              onChange(option.value);
-            }}
-            style={styles.segment}
-          >
-            <View style={[styles.pill, roomy && styles.roomy, chosen && styles.chosen]}>
-              <AppText kind="label" tone={chosen ? 'accent' : 'soft'} centered>
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
+    <View role="radiogroup" aria-label={label} style={[styles.container, style]}>
+      <View style={styles.track}>
+        {options.map((option) => {
+          const chosen = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={chosen}
+              label={option.label}
+              onPress={() => {
+                haptic('tick');
+                onChange(option.value);
+              }}
+              style={styles.segment}
+            >
+              <View style={[styles.pill, roomy && styles.roomy, chosen && styles.chosen]}>
+                <AppText kind="label" tone={chosen ? 'accent' : 'soft'} centered>
+                  {option.label}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
+  container: { maxWidth: '100%' },
   track: {
-    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: TOUCH_TARGET / 2,
