@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { hideToast, useToast } from './toasts';
+import { hideToast, setToastHeight, useToast } from './toasts';
 
 interface ToastOutletProps {
   style: StyleProp<ViewStyle>;
@@ -35,6 +35,7 @@ export function ToastOutlet({ style, onlyNew }: ToastOutletProps): ReactNode {
           key={serial}
           role="status"
           rise={space.sm}
+          onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)}
           style={[styles.toast, { backgroundColor }]}
         >
           {tone === 'error' && <Icon name="warning-outline" tone="danger" />}

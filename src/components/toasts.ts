@@ -15,6 +15,18 @@ export const useToast = create<{ toast: Toast | null; serial: number }>(() => ({
   serial: 0,
 }));
 
+const useToastLayout = create<{ height: number }>(() => ({ height: 0 }));
+
+export function setToastHeight(height: number): void {
+  useToastLayout.setState({ height });
+}
+
+/** The height of the visible toast, or 0 if there is none. */
+export function useToastHeight(): number {
+  const isVisible = useToast(({ toast }) => toast !== null);
+  return useToastLayout(({ height }) => (isVisible ? height : 0));
+}
+
 let expiry: ReturnType<typeof setTimeout> | undefined;
 
 export function hideToast(): void {
