@@ -1,6 +1,7 @@
 /** Every stated limit on input, shared by the forms and the server. */
 export const limits = {
   keyLength: 100,
+  cursorLength: 200,
   nameLength: 120,
   labelLength: 60,
   reasonLength: 300,

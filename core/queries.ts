@@ -10,7 +10,9 @@ export function firstLoadedDay(now: number): Day {
   return addMonths(addDays(utcDayAt(now), -1), -limits.cachedMonths);
 }
 
-export const syncQuerySchema = z.object({ cursor: z.string().optional() });
+export const syncQuerySchema = z.object({
+  cursor: z.string().max(limits.cursorLength, fieldMessages.tooLong).optional(),
+});
 
 export const appointmentsQuerySchema = z
   .object({ from: dayField, to: dayField, practitionerId: idField.optional() })
