@@ -1,12 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-const chromium =
+// The headless shell comes first because it creates a browser context in half the time.
+const chromiumPath =
   process.env.CHROMIUM_PATH ??
-  ['chromium', 'chromium-browser', 'google-chrome']
+  ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
     .map((name) => which.sync(name, { nothrow: true }))
     .find(Boolean);
-if (!chromium) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+if (!chromiumPath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
 
 // Workers inherit this, so that runs side by side keep to their own folders and databases.
 process.env.BROWSER_RUN ??= String(process.pid);
@@ -23,7 +24,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: chromium },
+    launchOptions: { executablePath: chromiumPath },
     viewport: { width: 390, height: 844 },
     isMobile: true,
     hasTouch: true,
