@@ -1,9 +1,11 @@
 import {
   monthsAround,
   statuses,
+  type Basis,
   type Day,
   type DayRange,
   type Figure,
+  type Report,
   type ReportRow,
   type Status,
   type WeekNotes,
@@ -46,6 +48,15 @@ export function figureMeaning(figure: Figure): string | undefined {
   return isStatus(figure) || figure === 'appointments'
     ? undefined
     : t(`reports.meanings.${figure}`);
+}
+
+/** The empty state of a revenue chart. It says whether payments or invoices are missing. */
+export function describeNoRevenue(
+  { billed, uninvoiced }: Pick<Report, 'billed' | 'uninvoiced'>,
+  basis: Basis,
+): string {
+  if (billed > 0) return t('reports.bars.none.unpaid');
+  return t(`reports.bars.none.${uninvoiced.amount > 0 ? 'uninvoiced' : basis}`);
 }
 
 export function formatCount(count: number): string {

@@ -6,8 +6,7 @@ import { useBusiness } from '@/stores/useRows';
 import { InvoiceRow } from '../invoices/InvoiceRow';
 import { ListPage } from '../ListPage';
 import { ListEnd } from '../reports/ListEnd';
-import { PeriodPicker } from '../reports/PeriodPicker';
-import { ScopePickers, offersScope } from '../reports/ScopePickers';
+import { ReportFilters } from '../reports/ReportFilters';
 import { useReportChoice } from '../reports/useReportChoice';
 import { SectionLabel } from '../SectionLabel';
 import { EmptyState } from '../States';
@@ -53,9 +52,7 @@ export function EarningsScreen(): ReactNode {
         )
       }
     >
-      <PeriodPicker choosing={choosing}>
-        {offersScope(choosing) && <ScopePickers choosing={choosing} />}
-      </PeriodPicker>
+      <ReportFilters choosing={choosing} />
       <EarningsTotals filter={filter} scope={scope} />
       {invoices.length > 0 && <SectionLabel title={t('earnings.invoices')} />}
     </ListPage>

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMoney } from '@/lib/useMoney';
 import { barsOf, basisOf, type Grouping } from '@/reports/revenueBars';
+import { describeNoRevenue } from '@/reports/wording';
 import { useMe } from '@/stores/useRows';
 import { space } from '@/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Segments } from '../Segments';
 import { BarRow } from './BarRow';
-import { ChartCard, NothingToChart } from './ChartCard';
+import { ChartCard, NothingToChart, useCardWidth } from './ChartCard';
 import type { OpenRows } from './openRows';
 import { useNames } from './useNames';
 import { useRevenueTotal } from './useRevenueTotal';
@@ -20,39 +21,44 @@ const groupings = {
   manager: ['service', 'practitioner', 'branch', 'method'],
 } as const;
 
-const BARS_WHEN_FOLDED = 6;
+const COLLAPSED_BAR_COUNT = 6;
+const MIN_SEGMENT_WIDTH = 72;
 
 export function BarsCard({ report, onOpen }: { report: Report; onOpen: OpenRows }): ReactNode {
   const { t } = useTranslation();
   const money = useMoney();
-  const offered = groupings[useMe().role];
-  const [chosen, setChosen] = useState<Grouping>();
-  const [unfolded, setUnfolded] = useState(false);
-  const by = offered.find((grouping) => grouping === chosen) ?? 'service';
+  const groupingOptions = groupings[useMe().role];
+  const [selectedGrouping, setSelectedGrouping] = useState<Grouping>();
+  const [expanded, setExpanded] = useState(false);
+  const by = groupingOptions.find((grouping) => grouping === selectedGrouping) ?? 'service';
   const figure = basisOf(report, by);
   const total = useRevenueTotal(report, figure, onOpen);
   const bars = barsOf(report, by, useNames());
-  const rest = bars.slice(BARS_WHEN_FOLDED);
-  // One more bar takes no more room than the button that would hide it.
-  const folds = rest.length > 1;
+  const rest = bars.slice(COLLAPSED_BAR_COUNT);
+  // One more bar takes no more space than the button that would hide it.
+  const isCollapsible = rest.length > 1;
   const style = bars.some(({ amount }) => amount % 100 !== 0) ? 'full' : 'whole';
   const restAmount = money(sumMoney(rest.map(({ amount }) => amount)), style);
+  const isNarrow = useCardWidth() < groupingOptions.length * MIN_SEGMENT_WIDTH;
 
   return (
     <ChartCard title={t(`reports.bars.title.${by}`)} total={total}>
-      <View style={styles.groupings}>
+      <View style={[styles.groupings, isNarrow && styles.outdented]}>
         <Segments
           label={t('reports.bars.groupBy')}
-          options={offered.map((value) => ({ value, label: t(`reports.bars.groups.${value}`) }))}
+          options={groupingOptions.map((value) => ({
+            value,
+            label: t(`reports.bars.groups.${value}`),
+          }))}
           value={by}
-          onChange={setChosen}
+          onChange={setSelectedGrouping}
         />
       </View>
       {bars.length === 0 && (
-        <NothingToChart icon="bar-chart-outline" text={t(`reports.bars.none.${figure}`)} />
+        <NothingToChart icon="bar-chart-outline" text={describeNoRevenue(report, figure)} />
       )}
       <View key={[report.from, report.to, figure, by].join()}>
-        {(folds && !unfolded ? bars.slice(0, BARS_WHEN_FOLDED) : bars).map((bar) => (
+        {(isCollapsible && !expanded ? bars.slice(0, COLLAPSED_BAR_COUNT) : bars).map((bar) => (
           <BarRow
             key={bar.key}
             bar={bar}
@@ -61,17 +67,17 @@ export function BarsCard({ report, onOpen }: { report: Report; onOpen: OpenRows 
           />
         ))}
       </View>
-      {folds && (
+      {isCollapsible && (
         <Button
           kind="quiet"
           compact
-          icon={unfolded ? 'chevron-up' : 'chevron-down'}
+          icon={expanded ? 'chevron-up' : 'chevron-down'}
           label={
-            unfolded
+            expanded
               ? t('reports.bars.fewer')
               : t('reports.bars.more', { count: rest.length, amount: restAmount })
           }
-          onPress={() => setUnfolded(!unfolded)}
+          onPress={() => setExpanded(!expanded)}
         />
       )}
       {figure !== report.basis && (
@@ -83,7 +89,8 @@ export function BarsCard({ report, onOpen }: { report: Report; onOpen: OpenRows 
   );
 }
 
-// A manager's four choices need some of the card's padding to fit a small phone.
 const styles = StyleSheet.create({
-  groupings: { marginHorizontal: -space.sm, marginBottom: space.xs },
+  groupings: { marginBottom: space.xs },
+  // A manager's four options need some of the card's padding to fit a small phone.
+  outdented: { marginHorizontal: -space.sm },
 });

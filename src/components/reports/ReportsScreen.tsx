@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/stores/useAccount';
 import { useBusiness } from '@/stores/useRows';
-import { AppText } from '../AppText';
 import { Cluster } from '../Cluster';
 import { Page } from '../Page';
 import { Segments } from '../Segments';
@@ -13,9 +12,8 @@ import { Freshness, NoFigures } from './Freshness';
 import { Headline, OtherFigures } from './LeadingFigures';
 import { rowsOpener } from './openRows';
 import { OwedCard } from './OwedCard';
-import { PeriodPicker } from './PeriodPicker';
 import { Provisional } from './Provisional';
-import { ScopePickers, offersScope } from './ScopePickers';
+import { ReportFilters } from './ReportFilters';
 import { ShareButton } from './ShareButton';
 import { StatusCard } from './StatusCard';
 import { UnbilledCard } from './UnbilledCard';
@@ -41,31 +39,22 @@ export function ReportsScreen(): ReactNode {
       actions={<ShareButton filter={filter} read={read} />}
       onRefresh={() => sync.now().then(read.reload)}
     >
-      {offersScope(choosing) && <ScopePickers choosing={choosing} />}
-      <PeriodPicker choosing={choosing}>
-        {report && (
-          <Provisional when={updating}>
-            <Headline report={report} onOpen={openRows} />
-          </Provisional>
-        )}
-      </PeriodPicker>
+      <ReportFilters choosing={choosing} />
       <Freshness read={read} />
       {report ? (
         <Provisional when={updating}>
+          <Cluster spread>
+            <Headline report={report} onOpen={openRows} />
+            <Segments
+              label={t('reports.filter.basis')}
+              options={bases.map((value) => ({ value, label: t(`reports.figures.${value}`) }))}
+              value={basis}
+              onChange={(value) => choose({ basis: value })}
+            />
+          </Cluster>
           <OtherFigures report={report} onOpen={openRows} />
           <ChartColumn>
             <StatusCard report={report} onOpen={openRows} />
-            <Cluster spread>
-              <AppText role="heading" aria-level={2} kind="title">
-                {t('reports.revenue')}
-              </AppText>
-              <Segments
-                label={t('reports.filter.basis')}
-                options={bases.map((value) => ({ value, label: t(`reports.figures.${value}`) }))}
-                value={basis}
-                onChange={(value) => choose({ basis: value })}
-              />
-            </Cluster>
             <BarsCard report={report} onOpen={openRows} />
             <WeeksCard report={report} onOpen={openRows} />
             <OwedCard report={report} onOpen={openRows} />

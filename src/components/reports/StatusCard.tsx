@@ -20,14 +20,17 @@ import { LegendRow } from './LegendRow';
 import type { OpenRows } from './openRows';
 import { PieChart } from './PieChart';
 
-const PIE = { smallest: 108, stacked: 176, largest: 230 };
-const LEGEND = { words: 172, digit: 8 };
+const PIE_SIZE = { min: 116, stacked: 176, max: 230 };
+const LEGEND_WIDTH = { base: 160, perDigit: 8 };
 
-/** The pie takes what the legend leaves, and goes above it when that is too little. */
-function usePieSize(total: string): number {
+/** The pie fills the width that the legend leaves. Below `PIE_SIZE.min` it wraps above the legend. */
+function usePieSize([largestShare]: StatusShare[]): number {
   const { fontScale } = useWindowDimensions();
-  const room = useCardWidth() - space.sm - (LEGEND.words + LEGEND.digit * total.length) * fontScale;
-  return room < PIE.smallest ? PIE.stacked : Math.min(Math.floor(room), PIE.largest);
+  const digitCount =
+    formatCount(largestShare?.count ?? 0).length + (largestShare?.percent === 100 ? 1 : 0);
+  const legendWidth = (LEGEND_WIDTH.base + LEGEND_WIDTH.perDigit * digitCount) * fontScale;
+  const availableWidth = Math.floor(useCardWidth() - space.sm - legendWidth);
+  return availableWidth < PIE_SIZE.min ? PIE_SIZE.stacked : Math.min(availableWidth, PIE_SIZE.max);
 }
 
 export function StatusCard({ report, onOpen }: { report: Report; onOpen: OpenRows }): ReactNode {
@@ -37,7 +40,7 @@ export function StatusCard({ report, onOpen }: { report: Report; onOpen: OpenRow
   const shares = statusShares(report);
   const selected = shares.find(({ status }) => status === chosen);
   const total = formatCount(appointmentCount(report));
-  const size = usePieSize(total);
+  const size = usePieSize(shares);
 
   function press({ status, kinds }: StatusShare, kind?: KindShare): void {
     if (kind) return onOpen({ figure: status, by: 'ending', key: kind.ending });

@@ -7,10 +7,9 @@ import { dotted, spoken } from '@/lib/phrases';
 import { useMoney } from '@/lib/useMoney';
 import { useMe } from '@/stores/useRows';
 import { space } from '@/theme';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { ListRow } from '../ListRow';
-import { RowGroup } from '../RowGroup';
+import { AmountLine } from './AmountLine';
+import { ChartCard } from './ChartCard';
 import { rowsOpener } from './openRows';
 
 /** Work that no invoice covers. Each figure opens its rows, and its button the follow-up list. */
@@ -22,21 +21,21 @@ export function UnbilledCard({
   filter: ReportFilter;
 }): ReactNode {
   const { t } = useTranslation();
-  const money = useMoney();
+  const formatAmount = useMoney();
   const me = useMe();
   const { uninvoiced, unbilledNoShows } = report;
   const waived = unbilledNoShows.count - unbilledNoShows.undecided;
   const items = [
-    { figure: 'uninvoiced', stage: 'invoice', open: uninvoiced.count, note: '' },
+    { figure: 'uninvoiced', stage: 'invoice', followUpCount: uninvoiced.count, note: '' },
     {
       figure: 'unbilledNoShows',
       stage: 'decision',
-      open: unbilledNoShows.undecided,
+      followUpCount: unbilledNoShows.undecided,
       note: waived > 0 && t('reports.unbilled.waived', { count: waived }),
     },
   ] as const;
 
-  function followUp(stage: FollowUpStage): void {
+  function openFollowUps(stage: FollowUpStage): void {
     const { branchId, practitionerId } = filter;
     router.navigate({
       pathname: '/follow-ups',
@@ -45,8 +44,8 @@ export function UnbilledCard({
   }
 
   return (
-    <RowGroup>
-      {items.map(({ figure, stage, open, note }) => {
+    <ChartCard title={t('reports.unbilled.title')}>
+      {items.map(({ figure, stage, followUpCount, note }) => {
         const { count, amount } = report[figure];
         const title = t(`reports.figures.${figure}`);
         const detail =
@@ -55,29 +54,29 @@ export function UnbilledCard({
             : t('reports.unbilled.none');
         return (
           <View key={figure}>
-            <ListRow
+            <AmountLine
               title={title}
               detail={detail}
-              trailing={<AppText kind="mono">{money(amount)}</AppText>}
-              label={spoken(title, money(amount), detail)}
+              amount={formatAmount(amount)}
+              label={spoken(title, formatAmount(amount), detail)}
               onPress={() => rowsOpener(filter)({ figure })}
             />
-            {open > 0 && (
+            {followUpCount > 0 && (
               <Button
                 kind="secondary"
                 compact
                 label={t(`reports.unbilled.${stage}`)}
-                onPress={() => followUp(stage)}
+                onPress={() => openFollowUps(stage)}
                 style={styles.button}
               />
             )}
           </View>
         );
       })}
-    </RowGroup>
+    </ChartCard>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { marginHorizontal: space.lg, marginBottom: space.md },
+  button: { marginTop: space.xs, marginBottom: space.sm },
 });

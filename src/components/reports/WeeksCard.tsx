@@ -6,6 +6,7 @@ import { spoken } from '@/lib/phrases';
 import { useHaptic } from '@/lib/useHaptic';
 import { weekChart, type WeekChart } from '@/reports/weekChart';
 import { firstWeekToRead, weekReading } from '@/reports/weekReading';
+import { describeNoRevenue } from '@/reports/wording';
 import { useBusiness } from '@/stores/useRows';
 import { corner, paletteStyles, space } from '@/theme';
 import { AppText } from '../AppText';
@@ -45,7 +46,7 @@ export function WeeksCard({ report, onOpen }: WeeksProps): ReactNode {
   return (
     <ChartCard title={t('reports.line.title')} total={total}>
       {blank ? (
-        <NothingToChart icon="analytics-outline" text={t(`reports.bars.none.${report.basis}`)} />
+        <NothingToChart icon="analytics-outline" text={describeNoRevenue(report, report.basis)} />
       ) : (
         <Weeks
           key={report.from + report.to + width}

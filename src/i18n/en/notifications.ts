@@ -41,7 +41,7 @@ export const notifications = {
     text: 'Requests, changes to your agenda and your daily summary appear here.',
   },
   denied: {
-    text: 'Notifications are turned off for Hourwell on this phone. Requests still appear in the app.',
+    text: 'Notifications are off on this phone. Requests still appear in the app.',
     action: 'Open settings',
   },
 } as const;

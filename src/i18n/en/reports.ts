@@ -65,7 +65,6 @@ export const reports = {
     allOf: 'All',
     none: 'No appointments on these days. Try another period.',
   },
-  revenue: 'Revenue',
   total: 'Total',
   bars: {
     title: {
@@ -85,7 +84,9 @@ export const reports = {
     more: '{{count}} more · {{amount}}',
     fewer: 'Show fewer',
     none: {
-      earned: 'No payments on these days. Try Billed, or another period.',
+      earned: 'No payments on these days. Try another period.',
+      unpaid: 'Invoices were issued on these days, but no payments came in.',
+      uninvoiced: 'The completed sessions of these days are not invoiced yet.',
       billed: 'Nothing was billed on these days. Try another period.',
     },
     unnamed: 'Not synced yet',
@@ -120,7 +121,6 @@ export const reports = {
     title: 'Not billed',
     sessions_one: '{{count}} session',
     sessions_other: '{{count}} sessions',
-    undecided: '{{count}} undecided',
     waived: '{{count}} waived',
     none: 'None on these days',
     invoice: 'Invoice sessions',
@@ -165,7 +165,7 @@ export const reports = {
     failed: 'The file could not be shared. Try again.',
   },
   pdf: {
-    fileName: 'report',
+    fileName: 'Report',
     title: 'Report for {{period}}',
     asOf: 'Figures as of {{moment}}',
     week: 'Week',

@@ -12,7 +12,7 @@ import type { Grouping } from '../revenueBars';
 import { figureName, rangeName } from '../wording';
 import { barsSection } from './barsSection';
 import { statusSection } from './statusSection';
-import { lineSection, weekTableSection } from './weekSections';
+import { renderLineSection, renderWeekTable } from './weekSections';
 
 const { accent, inkFaint, line } = lightPalette;
 
@@ -99,12 +99,12 @@ export function reportPage(
   </header>
   <div class="tiles">${tiles}</div>
   ${statusSection(report)}
-  ${lineSection(report, currency)}
+  ${renderLineSection(report, currency)}
   ${bars('service')}
   ${report.byPractitioner.length > 1 && bars('practitioner')}
   ${report.byBranch.length > 1 && bars('branch')}
   ${report.byMethod.length > 0 && bars('method')}
   ${owedSections(report, currency)}
-  ${weekTableSection(report, currency)}`;
+  ${renderWeekTable(report, currency)}`;
   return printedPage({ title, styles, body });
 }

@@ -10,7 +10,7 @@ import { describeWeekNotes, rangeName } from '../wording';
 
 const SIZE = { width: 672, height: 170, fontSize: 10 };
 
-export function lineSection(report: Report, currency: string): Markup {
+export function renderLineSection(report: Report, currency: string): Markup {
   const { accent, inkFaint, line } = lightPalette;
   const chart = weekChart(report, currency, SIZE);
   const grid = chart.gridLines.map(({ y }) => `M${chart.plot.left} ${y}H${chart.plot.right}`);
@@ -24,6 +24,7 @@ export function lineSection(report: Report, currency: string): Markup {
       ({ x, y, state }) =>
         markup`<circle cx="${x}" cy="${y}" r="3" fill="${state === 'whole' ? accent : 'white'}"/>`,
     );
+  const hasPartialWeek = chart.points.some(({ state }) => state === 'partial');
 
   return markup`<section class="whole">
     <h2>${dotted(t('reports.line.title'), t(`reports.figures.${report.basis}`))}</h2>
@@ -37,17 +38,21 @@ export function lineSection(report: Report, currency: string): Markup {
     <p class="key soft">
       <span><i class="solid"></i>${rangeName(report)}</span>
       <span><i class="dashed"></i>${rangeName(rangeBefore(report))}</span>
-      <span><i class="hollow"></i>${t('reports.line.partial')}</span>
+      ${hasPartialWeek && markup`<span><i class="hollow"></i>${t('reports.line.partial')}</span>`}
     </p>
   </section>`;
 }
 
-export function weekTableSection(report: Report, currency: string): Markup {
+export function renderWeekTable(report: Report, currency: string): Markup {
   const rows = report.byWeek.map((week, index) => {
     const before = report.previousByWeek[index];
+    const notes = dotted(
+      week.from > report.today && t('reports.line.ahead'),
+      describeWeekNotes(report.weekNotes[index]),
+    );
     return markup`<tr>
       <td class="days">${formatDayRange(week, 'dateYear')}</td>
-      <td class="soft">${describeWeekNotes(report.weekNotes[index])}</td>
+      <td class="soft">${notes}</td>
       <td class="number soft">${before && formatMoney(before.amount, currency)}</td>
       <td class="number">${formatMoney(week.amount, currency)}</td>
     </tr>`;

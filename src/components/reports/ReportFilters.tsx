@@ -19,43 +19,41 @@ import { IconButton } from '../IconButton';
 import { Segments } from '../Segments';
 import { Touchable } from '../Touchable';
 import { RangeSheet } from './RangeSheet';
+import { ScopePickers, offersScope } from './ScopePickers';
 import type { Choosing } from './useReportChoice';
 
-const ROOM_TO_SHARE = 360;
+/** Below this window width, at a font scale of 1, the stepper takes a row of its own. */
+const MIN_SHARED_ROW_WIDTH = 360;
 
-interface PeriodPickerProps {
-  choosing: Choosing;
-  /** Shares a line with the previous and next buttons, where there is room. */
-  children?: ReactNode;
-}
-
-export function PeriodPicker({
-  choosing: { period, today, choose },
-  children,
-}: PeriodPickerProps): ReactNode {
+/** The period, branch and practitioner controls that Reports and Billing share. */
+export function ReportFilters({ choosing }: { choosing: Choosing }): ReactNode {
+  const { period, today, choose } = choosing;
   const { t } = useTranslation();
   const styles = useStyles();
   const { weekStartsOn } = useBusiness();
-  const [pickingDays, setPickingDays] = useState(false);
+  const [isRangeSheetOpen, setRangeSheetOpen] = useState(false);
   const { width, fontScale } = useWindowDimensions();
-  // Settled beforehand, so that the arrows do not change lines between one tap and the next.
-  const ownLine = ['week', 'custom'].includes(period.kind) || width / fontScale < ROOM_TO_SHARE;
+  // Independent of the label's width, so that the arrows do not move between consecutive taps.
+  const isStepperFullWidth =
+    ['week', 'custom'].includes(period.kind) || width / fontScale < MIN_SHARED_ROW_WIDTH;
 
-  function chooseKind(kind: PeriodKind): void {
-    const anchor = includesDay(period, today) ? today : period.to;
-    if (kind === 'custom') setPickingDays(true);
-    else choose({ period: periodAround(kind, anchor, weekStartsOn) });
+  function selectPeriodKind(kind: PeriodKind): void {
+    // Selecting the active kind again returns to the current period.
+    const anchorDay = kind === period.kind || includesDay(period, today) ? today : period.to;
+    if (kind === 'custom') setRangeSheetOpen(true);
+    else choose({ period: periodAround(kind, anchorDay, weekStartsOn) });
   }
 
-  function stepButton(direction: -1 | 1): ReactNode {
+  function renderStepButton(direction: -1 | 1): ReactNode {
     const next = stepPeriod(period, direction);
-    const pastBookings = direction > 0 && next.from > addMonths(today, limits.bookingMonths);
+    const exceedsBookingWindow =
+      direction > 0 && next.from > addMonths(today, limits.bookingMonths);
     return (
       <IconButton
         kind="plain"
         icon={direction > 0 ? 'chevron-forward' : 'chevron-back'}
         label={t(direction > 0 ? 'reports.filter.next' : 'reports.filter.previous')}
-        disabled={pastBookings || !reportRangeSchema.safeParse(next).success}
+        disabled={exceedsBookingWindow || !reportRangeSchema.safeParse(next).success}
         onPress={() => choose({ period: next })}
       />
     );
@@ -67,29 +65,33 @@ export function PeriodPicker({
         label={t('reports.filter.period')}
         options={periodKinds.map((value) => ({ value, label: t(`reports.filter.kinds.${value}`) }))}
         value={period.kind}
-        onChange={chooseKind}
+        onChange={selectPeriodKind}
       />
-      <View style={styles.line}>
-        <View style={[styles.stepper, ownLine && styles.wide]}>
-          {stepButton(-1)}
+      <View style={styles.row}>
+        <View style={[styles.stepper, isStepperFullWidth && styles.fullWidth]}>
+          {renderStepButton(-1)}
           <Touchable
             label={t('reports.filter.chooseDays', { period: rangeName(period) })}
-            onPress={() => setPickingDays(true)}
+            onPress={() => setRangeSheetOpen(true)}
             style={styles.name}
           >
             <AppText kind="label" centered>
               {rangeName(period)}
             </AppText>
           </Touchable>
-          {stepButton(1)}
+          {renderStepButton(1)}
         </View>
-        {children ? <View style={styles.beside}>{children}</View> : null}
+        {offersScope(choosing) && (
+          <View style={styles.scope}>
+            <ScopePickers choosing={choosing} />
+          </View>
+        )}
       </View>
-      {pickingDays && (
+      {isRangeSheetOpen && (
         <RangeSheet
           range={period}
           onPick={(range) => choose({ period: { kind: 'custom', ...range } })}
-          onClose={() => setPickingDays(false)}
+          onClose={() => setRangeSheetOpen(false)}
         />
       )}
     </>
@@ -97,7 +99,7 @@ export function PeriodPicker({
 }
 
 const useStyles = paletteStyles((palette) => ({
-  line: {
+  row: {
     flexDirection: 'row-reverse',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -114,7 +116,7 @@ const useStyles = paletteStyles((palette) => ({
     borderRadius: corner.pill,
     backgroundColor: palette.card,
   },
-  wide: { width: '100%' },
+  fullWidth: { width: '100%' },
   name: {
     flexGrow: 1,
     flexShrink: 1,
@@ -122,6 +124,6 @@ const useStyles = paletteStyles((palette) => ({
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
   },
-  // On a shared line this takes all the spare room. On its own line, the stepper does.
-  beside: { flexGrow: 1000, maxWidth: '100%' },
+  // Takes all the free space of a shared row, so the stepper only grows in a row of its own.
+  scope: { flexGrow: 1000, maxWidth: '100%' },
 }));
