@@ -6,6 +6,8 @@ import { Card } from './Card';
 
 const NARROWEST = 136;
 const PADDING = 14;
+/** Keeps an amount in the millions on one line of a 320 dp screen. */
+const MAX_VALUE_SCALE = 1.6;
 
 interface FigureTileProps {
   label: string;
@@ -34,7 +36,7 @@ export function FigureTile({
       <AppText kind="caption" tone="soft">
         {label}
       </AppText>
-      <AppText kind="title" tone={tone}>
+      <AppText kind="title" tone={tone} maxFontSizeMultiplier={MAX_VALUE_SCALE}>
         {value}
       </AppText>
       {note ? (

@@ -14,6 +14,7 @@ export const dates = {
     date: '{{date}} {{mon}}',
     dateYear: '{{date}} {{mon}} {{year}}',
     month: '{{month}}',
+    shortMonth: '{{mon}}',
     monthYear: '{{month}} {{year}}',
     shortMonthYear: '{{mon}} {{year}}',
   },
