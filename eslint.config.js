@@ -40,6 +40,15 @@ const missingOnPhones = ban('Hermes lacks this, so it would fail on a phone.', [
   'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
 ]);
 
+const browserOnlyProps = [
+  ...ban('iOS needs accessibilityRole="adjustable" to let VoiceOver adjust a slider.', [
+    'JSXAttribute[name.name="role"][value.value="slider"]',
+  ]),
+  ...ban('This component ignores aria-label on a phone. Use accessibilityLabel.', [
+    'JSXOpeningElement[name.name=/^(Switch|ScrollView|FlashList|ActivityIndicator)$/] > JSXAttribute[name.name="aria-label"]',
+  ]),
+];
+
 const standInSwitches = ban('Only an entry point chooses between a real part and a stand-in.', [
   'Identifier[name="__DEV__"]',
   'BinaryExpression[left.property.name="OS"][right.value="web"]',
@@ -84,7 +93,13 @@ module.exports = defineConfig([
     files: ['{src,device,core}/**'],
     ignores: tests,
     rules: {
-      'no-restricted-syntax': ['error', ...machineClock, ...missingOnPhones, ...standInSwitches],
+      'no-restricted-syntax': [
+        'error',
+        ...machineClock,
+        ...missingOnPhones,
+        ...browserOnlyProps,
+        ...standInSwitches,
+      ],
     },
   },
   {

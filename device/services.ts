@@ -6,11 +6,12 @@ import { biometrics } from './biometrics';
 import { connectivity } from './connectivity';
 import { openDatabase } from './database';
 import { documents } from './documents';
-import { haptic } from './haptic';
+import { playHaptic } from './haptic';
 import { launcher } from './launcher';
 import { controls } from './pickers/controls';
 import { preferences } from './preferences';
 import { createPushChannel } from './pushChannel';
+import { screenReader } from './screenReader';
 import { secrets } from './secrets';
 
 export function createPhoneServices(serverUrl: string, clock: Clock): Services {
@@ -24,7 +25,8 @@ export function createPhoneServices(serverUrl: string, clock: Clock): Services {
     connectivity,
     push: createPushChannel(clock),
     biometrics,
-    haptic,
+    haptic: playHaptic,
+    screenReader,
     controls,
     documents,
     launcher,

@@ -10,7 +10,7 @@ import { documents } from './documents';
 import { haptic } from './haptic';
 import { localPushChannel } from './localPushChannel';
 import { clock } from './phoneStore';
-import { biometrics, connectivity, launcher, secrets } from './standIns';
+import { biometrics, connectivity, launcher, screenReader, secrets } from './standIns';
 
 export const browserServices: Services = {
   backend: createHttpBackend(window.location.origin),
@@ -23,6 +23,7 @@ export const browserServices: Services = {
   push: localPushChannel,
   biometrics,
   haptic,
+  screenReader,
   controls: { DayPicker, ClockPicker, SheetTextInput: TextInput },
   documents,
   launcher,

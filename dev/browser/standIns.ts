@@ -1,4 +1,10 @@
-import type { Biometrics, Connectivity, KeyValueStore, Launcher } from '@/services/device';
+import type {
+  Biometrics,
+  Connectivity,
+  KeyValueStore,
+  Launcher,
+  ScreenReader,
+} from '@/services/device';
 import { phoneStore, recordHandover } from './phoneStore';
 
 const SECRET_PREFIX = 'secret.';
@@ -34,6 +40,13 @@ export const biometrics: Biometrics = {
     recordHandover({ kind: 'faceCheck' });
     return phoneStore.getState().biometricResult;
   },
+};
+
+/** A browser's screen reader works from the page's ARIA roles alone. */
+export const screenReader: ScreenReader = {
+  announceText: () => undefined,
+  focusView: () => undefined,
+  isVoiceOverEnabled: async () => false,
 };
 
 export const launcher: Launcher = {

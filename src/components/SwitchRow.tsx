@@ -33,7 +33,7 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowPr
       </Pressable>
       <View>
         <Switch
-          aria-label={content.title}
+          accessibilityLabel={content.title}
           value={value}
           onValueChange={flip}
           disabled={disabled}

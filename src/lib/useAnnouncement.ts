@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useServices } from '@/services/services';
 
 /** Has a screen reader say the text when it appears or changes. */
 export function useAnnouncement(text: string | undefined): void {
+  const { screenReader } = useServices();
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    if (text) screenReader.announceText(text);
+  }, [text, screenReader]);
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
@@ -27,7 +27,8 @@ export function BarTab({ route, selected, waiting, onPress }: BarTabProps): Reac
   const tone = selected ? 'accent' : 'soft';
   return (
     <Touchable
-      role="tab"
+      // iOS has no trait for `tab`, so VoiceOver would read it as plain text.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={selected}
       label={waiting > 0 ? t('shell.waiting', { place, count: waiting }) : place}
       onPress={onPress}

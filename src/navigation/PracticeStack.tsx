@@ -20,6 +20,8 @@ export function PracticeStack(): ReactNode {
       screenOptions={({ route }) => ({
         headerShown: false,
         animation: isBarRoute(route.name) ? 'none' : 'default',
+        // From iOS 26 a swipe anywhere goes back, which would close a tab while a chart is scrubbed.
+        gestureEnabled: !isBarRoute(route.name),
       })}
       layout={({ state, navigation, children }) => (
         <PracticeShell

@@ -1,7 +1,7 @@
 import type { ClockTime, Day } from '@hourwell/core';
 import type { SQLiteBindParams } from 'expo-sqlite';
 import type { ComponentType } from 'react';
-import type { TextInputProps } from 'react-native';
+import type { TextInputProps, View } from 'react-native';
 
 export interface KeyValueStore {
   get(key: string): Promise<string | null>;
@@ -31,6 +31,12 @@ export interface Biometrics {
 }
 
 export type HapticCue = 'tick' | 'lift' | 'saved' | 'refused';
+
+export interface ScreenReader {
+  announceText(text: string): void;
+  focusView(view: View): void;
+  isVoiceOverEnabled(): Promise<boolean>;
+}
 
 interface PickerProps<Value> {
   label: string;

@@ -9,6 +9,7 @@ import type {
   KeyValueStore,
   Launcher,
   NativeControls,
+  ScreenReader,
   SqlConnection,
 } from './device';
 import type { PushChannel } from './pushChannel';
@@ -25,6 +26,7 @@ export interface Services {
   push: PushChannel;
   biometrics: Biometrics;
   haptic: (cue: HapticCue) => void;
+  screenReader: ScreenReader;
   controls: NativeControls;
   documents: Documents;
   launcher: Launcher;

@@ -72,6 +72,7 @@ export function makeFakeServices(server, overrides = {}) {
     push: fakePush(() => server.practice.now),
     biometrics: { support: async () => 'available', check: async () => 'passed' },
     haptic: noted('haptic'),
+    screenReader: { announceText() {}, focusView() {}, isVoiceOverEnabled: async () => false },
     // Host elements by name, so that a render test can find them and this file needs no React Native.
     controls: { DayPicker: 'DayPicker', ClockPicker: 'ClockPicker', SheetTextInput: 'TextInput' },
     documents: { sharePdf: noted('sharePdf'), shareCsv: noted('shareCsv') },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '@/lib/useAndroidBack';
-import { useAnnouncement } from '@/lib/useAnnouncement';
+import { useScreenReaderFocus } from '@/lib/useScreenReaderFocus';
 import { corner, paletteStyles, space } from '@/theme';
 import { Appear } from '../Appear';
 import { AppText } from '../AppText';
@@ -33,10 +33,10 @@ function Dialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const titleRef = useScreenReaderFocus();
   const cancel = (): void => answer(null);
 
   useAndroidBack(cancel);
-  useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -52,12 +52,16 @@ function Dialog({
         aria-modal
         aria-label={title}
         onAccessibilityEscape={cancel}
+        // A flattened view would never receive VoiceOver's escape gesture.
+        collapsable={false}
         style={styles.dialog}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <AppText role="heading" aria-level={2} kind="title">
-            {title}
-          </AppText>
+          <View ref={titleRef} accessible>
+            <AppText role="heading" aria-level={2} kind="title">
+              {title}
+            </AppText>
+          </View>
           {message ? <AppText tone="soft">{message}</AppText> : null}
           {warnings?.map((text) => (
             <Notice key={text} tone="warning" text={text} />

@@ -3,6 +3,7 @@ import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenReaderFocus } from '@/lib/useScreenReaderFocus';
 import { corner, paletteStyles, space } from '@/theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -15,12 +16,13 @@ export function SheetHeader(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const frame = use(SheetContext);
+  const titleRef = useScreenReaderFocus(frame?.onTop);
   if (!frame) return null;
   return (
     <View onLayout={({ nativeEvent }) => frame.onHeaderHeight(nativeEvent.layout.height)}>
       <View style={styles.grip} />
       <View style={styles.header}>
-        <View style={styles.titles}>
+        <View ref={titleRef} accessible style={styles.titles}>
           <AppText
             role="heading"
             aria-level={2}

@@ -4,7 +4,6 @@ import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '@/lib/useAndroidBack';
-import { useAnnouncement } from '@/lib/useAnnouncement';
 import { corner, paletteStyles, space, timing } from '@/theme';
 import { confirmDiscard } from '../dialogs/confirmDiscard';
 import { SheetContext } from './sheetContext';
@@ -39,7 +38,6 @@ export function SheetPanel({ sheet, leaving, onTop }: SheetPanelProps): ReactNod
   }
 
   useAndroidBack(onTop ? askToClose : undefined);
-  useAnnouncement(title);
   useEffect(() => {
     dimness.set(withTiming(leaving ? 0 : 1, timing.travel));
     if (leaving) panel.current?.forceClose();
@@ -58,6 +56,8 @@ export function SheetPanel({ sheet, leaving, onTop }: SheetPanelProps): ReactNod
       aria-modal={onTop && !modeless}
       aria-hidden={!onTop}
       onAccessibilityEscape={askToClose}
+      // A flattened view would never receive VoiceOver's escape gesture.
+      collapsable={false}
       style={styles.layer}
     >
       {!modeless && (
@@ -75,6 +75,7 @@ export function SheetPanel({ sheet, leaving, onTop }: SheetPanelProps): ReactNod
           title,
           subtitle,
           footer,
+          onTop,
           askToClose,
           onHeaderHeight: setHeaderHeight,
           onFooterHeight: setFooterHeight,
