@@ -26,6 +26,10 @@ body {
 #root div {
   scrollbar-width: none;
 }
+/* A phone draws no focus outline around a text input. */
+:is(input, textarea)[dir] {
+  outline: none;
+}
 /* On a phone a covered screen keeps its layout. Without one, its lists measure their rows as 0. */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

@@ -1,5 +1,5 @@
 import { use, type ComponentType, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useServices } from '@/services/services';
 import { LARGEST_TEXT_SCALE, TOUCH_TARGET, space, typeface, usePalette } from '@/theme';
 import { SheetContext } from '../sheets/sheetContext';
@@ -17,6 +17,9 @@ export function BareInput({ style, ...props }: BareInputProps): ReactNode {
     <Input
       placeholderTextColor={palette.inkFaint}
       cursorColor={palette.accent}
+      selectionHandleColor={palette.accent}
+      // iOS colours its cursor with this too, and makes the highlight translucent by itself.
+      selectionColor={Platform.OS === 'ios' ? palette.accent : `${palette.accent}55`}
       keyboardAppearance={palette.scheme}
       maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       style={[styles.input, { color: palette.ink }, style]}
@@ -34,8 +37,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     fontFamily: typeface.regular,
     fontSize: 16,
-    // The box around the input shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

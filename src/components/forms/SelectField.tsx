@@ -2,29 +2,21 @@ import { useRef, useState, type ReactNode } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useAppState } from '@/lib/useAppState';
+import { useServices } from '@/services/services';
 import { corner, paletteStyles, space, usePalette } from '@/theme';
 import { AppText } from '../AppText';
-import { Button, type Action } from '../Button';
 import { ChoiceRow } from '../ChoiceRow';
-import { Cluster } from '../Cluster';
-import type { OneOfProps, Option, OptionValue } from '../option';
-import { SearchField, type SearchFieldProps } from '../SearchField';
+import type { OptionValue } from '../option';
 import { SheetContext } from '../sheets/sheetContext';
-import { placeMenu, type MenuPlacement } from './menuPlacement';
+import { placeMenu, type ButtonFrame } from './menuPlacement';
+import { OptionListHeader, type OptionListProps, type SelectOption } from './OptionListHeader';
+import { OptionSheet } from './OptionSheet';
 import { PickerButton, PickerFrame, type PickerLook } from './PickerButton';
+import { useKeyboardTop } from './useKeyboardTop';
 
-export interface SelectOption<Value extends OptionValue> extends Option<Value> {
-  detail?: string;
-}
-
-interface SelectFieldProps<Value extends OptionValue> extends PickerLook, OneOfProps<Value> {
-  options: readonly SelectOption<Value>[];
+interface SelectFieldProps<Value extends OptionValue> extends PickerLook, OptionListProps<Value> {
   /** The chosen value in words, for when a search has left it out of `options`. */
   text?: string;
-  /** A search box above the list. The caller narrows `options` itself. */
-  search?: SearchFieldProps & { noMatch: string; filters?: ReactNode; footnote?: string };
-  /** A button above the options that makes a new one. */
-  create?: Action;
 }
 
 export function SelectField<Value extends OptionValue>({
@@ -41,43 +33,34 @@ export function SelectField<Value extends OptionValue>({
   const window = useWindowDimensions();
   const anchor = useRef<View>(null);
   const dropdown = useRef<IDropdownRef>(null);
-  const [placement, setPlacement] = useState<MenuPlacement>();
+  const { screenReader } = useServices();
+  const keyboardTop = useKeyboardTop();
+  const [buttonFrame, setButtonFrame] = useState<ButtonFrame>();
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const closeDropdown = (): void => dropdown.current?.close();
   // The list has a window of its own, which would lie above the lock screen.
-  useAppState('background', () => dropdown.current?.close());
+  useAppState('background', closeDropdown);
 
-  function open(): void {
+  function openDropdown(): void {
     anchor.current?.measureInWindow((x, y, width, height) => {
-      setPlacement(placeMenu({ x, y, width, height }, window));
+      setButtonFrame({ x, y, width, height });
       dropdown.current?.open();
     });
   }
 
-  function closeThen(next: () => void): void {
-    dropdown.current?.close();
-    next();
+  async function showOptions(): Promise<void> {
+    if (await screenReader.isVoiceOverEnabled()) setSheetOpen(true);
+    else openDropdown();
   }
 
-  const listHead = (
+  const listHeader = (
     <SheetContext value={null}>
-      <View style={styles.head}>
-        {search && <SearchField {...search} />}
-        <Cluster spread>
-          {search?.filters}
-          {create && (
-            <Button
-              kind="quiet"
-              icon="add"
-              label={create.label}
-              onPress={() => closeThen(create.onPress)}
-            />
-          )}
-        </Cluster>
-        {search && options.length === 0 && (
-          <AppText tone="soft" centered style={styles.noMatch}>
-            {search.noMatch}
-          </AppText>
-        )}
-      </View>
+      <OptionListHeader
+        search={search}
+        create={create}
+        isEmpty={options.length === 0}
+        onClose={closeDropdown}
+      />
     </SheetContext>
   );
 
@@ -99,7 +82,7 @@ export function SelectField<Value extends OptionValue>({
               <PickerButton
                 {...look}
                 text={text ?? options.find((option) => option.value === value)?.label}
-                onPress={open}
+                onPress={() => void showOptions()}
               />
             </View>
           )}
@@ -113,16 +96,19 @@ export function SelectField<Value extends OptionValue>({
               title={option.label}
               detail={option.detail}
               checked={option.value === value}
-              onPress={() => closeThen(() => onChange(option.value))}
+              onPress={() => {
+                closeDropdown();
+                onChange(option.value);
+              }}
             />
           )}
           search={Boolean(search ?? create)}
-          renderInputSearch={() => listHead}
+          renderInputSearch={() => listHeader}
           flatListProps={{
             role: 'radiogroup',
             accessibilityLabel: look.label,
             ListFooterComponent: search?.footnote ? (
-              <AppText kind="caption" tone="soft" centered style={styles.noMatch}>
+              <AppText kind="caption" tone="soft" centered style={styles.footnote}>
                 {search.footnote}
               </AppText>
             ) : null,
@@ -130,12 +116,17 @@ export function SelectField<Value extends OptionValue>({
           activeColor={palette.wash}
           autoScroll={false}
           inverted={false}
-          // Only in `auto` does the library move the list clear of the keyboard.
-          dropdownPosition={search ? 'auto' : placement?.side}
-          maxHeight={placement?.maxHeight}
-          containerStyle={[styles.menu, { left: placement?.left, width: placement?.width }]}
+          // The library's own position counts Android's status bar twice and lets the keyboard cover rows.
+          containerStyle={[styles.menu, buttonFrame && placeMenu(buttonFrame, window, keyboardTop)]}
         />
       </View>
+      {isSheetOpen && (
+        <OptionSheet
+          {...{ options, value, onChange, search, create }}
+          label={look.label}
+          onClose={() => setSheetOpen(false)}
+        />
+      )}
     </PickerFrame>
   );
 }
@@ -145,14 +136,13 @@ const useStyles = paletteStyles((palette) => ({
   button: { flexGrow: 1, flexShrink: 1 },
   hidden: { display: 'none' },
   menu: {
+    position: 'absolute',
     overflow: 'hidden',
-    marginVertical: space.xs,
     borderWidth: 1,
     borderColor: palette.line,
     borderRadius: corner.md,
     backgroundColor: palette.card,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.18)',
   },
-  head: { gap: space.xs, padding: space.sm, borderBottomWidth: 1, borderColor: palette.line },
-  noMatch: { padding: space.md },
+  footnote: { padding: space.md },
 }));

@@ -47,6 +47,7 @@ export function TextField({
         <BareInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
           value={value ?? ''}
           onChangeText={onChange}
           onFocus={(event) => {
@@ -57,7 +58,8 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={input.multiline && styles.multiline}
+          // iOS scrolls a multiline input clear of the keyboard only if it does not scroll itself.
+          {...(input.multiline && { style: styles.multiline, scrollEnabled: false })}
           {...(secret && {
             secureTextEntry: !revealed,
             autoCapitalize: 'none',
@@ -84,6 +86,6 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 96, maxHeight: 200, paddingTop: space.md, textAlignVertical: 'top' },
+  multiline: { minHeight: 96, paddingTop: space.md, textAlignVertical: 'top' },
   unit: { paddingRight: space.md },
 });

@@ -1,27 +1,42 @@
 import { space } from '@/theme/measures';
 
-const NARROWEST = 240;
-const TALLEST = 360;
-const TALLEST_STATUS_BAR = 64;
+const MIN_WIDTH = 240;
+const MAX_HEIGHT = 360;
+const GAP = 6;
+/** Clears the tallest status bar. */
+const TOP_MARGIN = 64;
 
 interface Size {
   width: number;
   height: number;
 }
 
-export interface MenuPlacement {
-  side: 'top' | 'bottom';
-  left: number;
-  width: number;
-  maxHeight: number;
+export interface ButtonFrame extends Size {
+  x: number;
+  y: number;
 }
 
-/** Where a dropdown's list goes so that it stays inside the window. */
-export function placeMenu(button: Size & { x: number; y: number }, window: Size): MenuPlacement {
-  const width = Math.min(Math.max(button.width, NARROWEST), window.width - 2 * space.lg);
+type MenuPlacement = { left: number; width: number; maxHeight: number } & (
+  { top: number } | { bottom: number }
+);
+
+/** The absolute position of a dropdown's list: inside the window, and above the keyboard. */
+export function placeMenu(button: ButtonFrame, window: Size, keyboardTop?: number): MenuPlacement {
+  const width = Math.min(Math.max(button.width, MIN_WIDTH), window.width - 2 * space.lg);
   const left = Math.max(space.lg, Math.min(button.x, window.width - space.lg - width));
-  const below = window.height - button.y - button.height;
-  const side = below >= TALLEST || below >= button.y ? 'bottom' : 'top';
-  const room = side === 'bottom' ? below - space.xxl : button.y - TALLEST_STATUS_BAR;
-  return { side, left, width, maxHeight: Math.min(TALLEST, room) };
+  const belowButton = button.y + button.height + GAP;
+
+  if (keyboardTop !== undefined) {
+    // The list covers its button rather than lose rows. A landscape phone has no tall status bar.
+    const minTop = window.width > window.height ? space.xl : TOP_MARGIN;
+    const maxBottom = keyboardTop - GAP;
+    const top = Math.max(minTop, Math.min(belowButton, maxBottom - MAX_HEIGHT));
+    return { left, width, top, maxHeight: Math.min(MAX_HEIGHT, maxBottom - top) };
+  }
+
+  const heightBelow = Math.min(MAX_HEIGHT, window.height - belowButton - space.xxl);
+  const heightAbove = Math.min(MAX_HEIGHT, button.y - GAP - TOP_MARGIN);
+  return heightBelow >= heightAbove
+    ? { left, width, top: belowButton, maxHeight: heightBelow }
+    : { left, width, bottom: window.height - button.y + GAP, maxHeight: heightAbove };
 }
