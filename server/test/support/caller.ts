@@ -63,13 +63,17 @@ export function makeCaller(server, token?) {
     async listen(hello = JSON.stringify({ token })) {
       const socket = new WebSocket(`${server.url}/v1/live`);
       onTestFinished(() => socket.terminate());
+      const messages = [];
       const versions = [];
-      socket.on('message', (message) => versions.push(JSON.parse(String(message)).version));
+      socket.on('message', (message) => {
+        messages.push(JSON.parse(String(message)));
+        versions.push(messages.at(-1).version);
+      });
       const closed = new Promise((resolve) => socket.once('close', resolve));
       await once(socket, 'open');
       socket.send(hello);
       await Promise.race([once(socket, 'message'), closed]);
-      return { versions, closed };
+      return { messages, versions, closed };
     },
   };
   return caller;
