@@ -1,16 +1,15 @@
-import { simpleParser } from 'mailparser';
-import { execFile, spawn } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { SMTPServer } from 'smtp-server';
-import { afterAll, describe, expect, inject, onTestFinished, test } from 'vitest';
+import { afterAll, describe, expect, inject, onTestFinished, test, vi } from 'vitest';
 import { makeCaller, verdictOf } from './support/caller';
 import { PASSWORD, businessFile, makeClinic, signIn } from './support/clinic';
 import { createDatabase } from './support/database';
 import { eventually, serveForTests } from './support/server';
+import { ServerProcess } from './support/server-process';
+import { startSmtpServer } from './support/smtp-server';
 
 const server = serveForTests();
 const folder = mkdtempSync(join(tmpdir(), 'hourwell-'));
@@ -148,55 +147,33 @@ describe('the server program', () => {
     ]);
   });
 
-  async function catchMail() {
-    const texts = [];
-    const smtp = new SMTPServer({
-      disabledCommands: ['AUTH', 'STARTTLS'],
-      disableReverseLookup: true,
-      onData: (stream, _, done) =>
-        simpleParser(stream).then(({ text }) => done(void texts.push(text))),
-    });
-    await once(smtp.listen(0, '127.0.0.1'), 'listening');
-    onTestFinished(() => smtp.close());
-    return { texts, url: `smtp://127.0.0.1:${smtp.server.address().port}` };
-  }
-
-  async function start(env) {
-    const child = spawn(process.execPath, [programAt('main')], {
-      env,
-      stdio: ['ignore', 'pipe', 'inherit'],
-    });
-    onTestFinished(() => void child.kill('SIGKILL'));
-    let log = '';
-    child.stdout.on('data', (chunk) => (log += chunk));
-    const url = await eventually(() => /listening at (http:[^"]+)/.exec(log)[1]);
-    return { url, stop: () => child.kill('SIGTERM') && once(child, 'exit') };
+  async function startProcess(env) {
+    const serverProcess = new ServerProcess([programAt('main')], env);
+    onTestFinished(() => serverProcess.stop('SIGKILL'));
+    await serverProcess.start();
+    return serverProcess;
   }
 
   test('starts twice at once on an empty database, mails by SMTP and stops cleanly', async () => {
     const database = await createDatabase();
     onTestFinished(() => database.drop());
-    const mail = await catchMail();
-    const env = {
-      DATABASE_URL: database.url,
-      SMTP_URL: mail.url,
-      MAIL_FROM: 'a@example.test',
-      PORT: '0',
-    };
-    const [first, second] = await Promise.all([start(env), start(env)]);
+    const smtp = await startSmtpServer();
+    onTestFinished(() => smtp.close());
+    const env = { DATABASE_URL: database.url, SMTP_URL: smtp.url };
+    const [first, second] = await Promise.all([startProcess(env), startProcess(env)]);
     writeFileSync(join(folder, 'harbour.yaml'), TYPED_FILE);
     await run('admin', ['apply', join(folder, 'harbour.yaml')], env);
 
     const email = 'isik@harbour.test';
     await makeCaller(first).post('/auth/codes', { email });
-    const code = await eventually(() => /\d{8}/.exec(mail.texts.join())[0]);
+    const code = await vi.waitUntil(() => smtp.findCode(email), { timeout: 30_000 });
     await makeCaller(first).post('/auth/password', { email, code, password: PASSWORD });
     const phone = await signIn(first, email);
     await phone.listen();
 
-    expect(await first.stop()).toEqual([0, null]);
+    expect(await first.stop()).toBe(0);
     expect(await makeCaller(second, phone.token).read('/clients')).toEqual({ clients: [] });
     expect(await (await fetch(`${second.url}/health`)).json()).toEqual({ status: 'ok' });
-    expect(await second.stop()).toEqual([0, null]);
+    expect(await second.stop()).toBe(0);
   });
 });

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { JobRunner } from './job-runner.service';
+import { StaleLocks } from './stale-locks.service';
 
-@Module({ providers: [JobRunner], exports: [JobRunner] })
+@Module({ providers: [JobRunner, StaleLocks], exports: [JobRunner] })
 export class JobsModule {}
