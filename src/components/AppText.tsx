@@ -21,7 +21,7 @@ export function useInk(tone: Ink): string {
 }
 
 /** Text that is large already grows less, as the systems' own titles do. */
-const DISPLAY_SCALE = 1.4;
+export const DISPLAY_SCALE = 1.4;
 
 interface AppTextProps extends TextProps {
   kind?: TextKind;

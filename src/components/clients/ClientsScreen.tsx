@@ -1,19 +1,16 @@
-import { clientStatuses, type Client, type ClientStatus, type Id } from '@hourwell/core';
+import { clientStatuses, type ClientStatus, type Id } from '@hourwell/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClientSearch } from '@/clients/useClientSearch';
 import { AppText } from '../AppText';
-import { Avatar } from '../Avatar';
-import { ContactButtons } from '../ContactButtons';
 import { IconButton } from '../IconButton';
 import { ListPage } from '../ListPage';
-import { ListRow } from '../ListRow';
 import { SearchField } from '../SearchField';
 import { Segments } from '../Segments';
 import { EmptyState, LoadingState } from '../States';
-import { SyncMark } from '../sync/SyncMark';
 import { showToast } from '../toasts';
+import { ClientRow } from './ClientRow';
 import { NewClientSheet } from './NewClientSheet';
 
 export function ClientsScreen(): ReactNode {
@@ -70,7 +67,12 @@ export function ClientsScreen(): ReactNode {
       >
         {total > 0 && (
           <>
-            <SearchField label={t('booking.client.search')} value={query} onChange={setQuery} />
+            <SearchField
+              label={t('booking.client.search')}
+              placeholder={t('clients.searchPlaceholder')}
+              value={query}
+              onChange={setQuery}
+            />
             <Segments
               label={t('clients.show')}
               options={clientStatuses.map((value) => ({
@@ -96,20 +98,5 @@ export function ClientsScreen(): ReactNode {
         />
       )}
     </>
-  );
-}
-
-function ClientRow({ client }: { client: Client }): ReactNode {
-  const { id, name, phone, email } = client;
-  return (
-    <ListRow
-      leading={<Avatar name={name} />}
-      title={name}
-      detail={phone || (email ?? undefined)}
-      controls={phone ? <ContactButtons client={client} /> : undefined}
-      onPress={() => router.push(`/clients/${id}`)}
-    >
-      <SyncMark table="clients" id={id} />
-    </ListRow>
   );
 }

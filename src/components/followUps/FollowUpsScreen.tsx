@@ -59,18 +59,22 @@ export function FollowUpsScreen(): ReactNode {
   }
 
   const allSelected = selected.length === sessions.length;
-  const selectButton = selecting ? (
+  const canSelect = sessions.length > 1 && (stage !== 'payment' || canAddPayment);
+  const selectionModeButton = (selecting || canSelect) && (
+    <Button
+      compact
+      kind="quiet"
+      label={t(selecting ? 'common.done' : 'followUps.select')}
+      onPress={() => setSelection(selecting ? null : [])}
+    />
+  );
+  const selectAllButton = selecting && (
     <Button
       compact
       kind="quiet"
       label={t(allSelected ? 'followUps.selectNone' : 'followUps.selectAll')}
       onPress={() => setSelection(allSelected ? [] : sessions.map(({ id }) => id))}
     />
-  ) : (
-    sessions.length > 1 &&
-    (stage !== 'payment' || canAddPayment) && (
-      <Button compact kind="quiet" label={t('followUps.select')} onPress={() => setSelection([])} />
-    )
   );
 
   return (
@@ -78,19 +82,7 @@ export function FollowUpsScreen(): ReactNode {
       <ListPage
         title={t('places.followUps')}
         subtitle={total > 0 ? t('followUps.open', { count: total }) : undefined}
-        actions={
-          <>
-            {selectButton}
-            {selecting && (
-              <Button
-                compact
-                kind="quiet"
-                label={t('common.done')}
-                onPress={() => setSelection(null)}
-              />
-            )}
-          </>
-        }
+        actions={selectionModeButton}
         layout={selecting ? 'rows' : 'cards'}
         items={sessions}
         keyOf={({ id }) => id}
@@ -144,7 +136,7 @@ export function FollowUpsScreen(): ReactNode {
           </Cluster>
         )}
         <StageTabs stages={stages} value={stage} onChange={showStage} />
-        <SectionLabel title={t(`followUps.about.${stage}`)} />
+        <SectionLabel title={t(`followUps.about.${stage}`)} trailing={selectAllButton} />
       </ListPage>
       {sheet}
     </>

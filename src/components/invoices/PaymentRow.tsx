@@ -6,7 +6,6 @@ import { formatDay } from '@/lib/formatDays';
 import { dotted, spoken } from '@/lib/phrases';
 import { useMoney } from '@/lib/useMoney';
 import { useBusiness, useMe, useRow } from '@/stores/useRows';
-import { AppText } from '../AppText';
 import { confirm } from '../dialogs/ask';
 import { ListRow } from '../ListRow';
 import { SwipeToDelete } from '../SwipeToDelete';
@@ -30,7 +29,7 @@ export function PaymentRow({ payment, onItsInvoice }: PaymentRowProps): ReactNod
   const amount = useMoney()(payment.amount);
   const invoice = useRow('invoices', invoiceId);
   const recorder = useRow('practitioners', createdBy);
-  const title = t(`method.${method}`);
+  const methodName = t(`method.${method}`);
   const detail = dotted(
     formatDay(day, 'dateYear'),
     !onItsInvoice && invoice?.number,
@@ -51,10 +50,10 @@ export function PaymentRow({ payment, onItsInvoice }: PaymentRowProps): ReactNod
   const row = (
     <ListRow
       icon={methodIcons[method]}
-      title={title}
-      detail={detail}
-      trailing={<AppText kind="mono">{amount}</AppText>}
-      label={spoken(title, amount, detail)}
+      strong
+      title={amount}
+      detail={dotted(methodName, detail)}
+      label={spoken(methodName, amount, detail)}
       chevron={!canDeletePayment}
       onPress={onItsInvoice ? undefined : () => router.push(`/invoices/${invoiceId}`)}
     >

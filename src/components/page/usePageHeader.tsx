@@ -4,7 +4,7 @@ import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } f
 import { isBarRoute } from '@/navigation/routes';
 import { useWayBack } from '@/navigation/useWayBack';
 import { TOUCH_TARGET, space } from '@/theme';
-import { AppText } from '../AppText';
+import { AppText, DISPLAY_SCALE } from '../AppText';
 import { ProfileButton } from '../profile/ProfileButton';
 import { TOP_BAR_HEIGHT, TopBar } from './TopBar';
 
@@ -75,7 +75,7 @@ export function usePageHeader({
         {hero ? <View style={[styles.hero, !back && styles.heroOnTop]}>{hero}</View> : null}
         <View style={styles.line}>
           <View style={styles.titles}>
-            <AppText role="heading" kind={titleKind}>
+            <AppText role="heading" kind={titleKind} maxFontSizeMultiplier={DISPLAY_SCALE}>
               {title}
             </AppText>
             {!titleActions && caption}

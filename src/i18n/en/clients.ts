@@ -1,6 +1,7 @@
 export const clients = {
   count_one: '1 client',
   count_other: '{{count}} clients',
+  searchPlaceholder: 'Name or phone',
   show: 'Show',
   status: { active: 'Active', passive: 'Passive' },
   first: {
