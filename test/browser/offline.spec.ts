@@ -132,3 +132,21 @@ test('an expired sign-in returns to Sign-in and keeps the queue', async ({
   const starts = async () => (await clinic.rows()).all('appointments').map((row) => row.start);
   await expect.poll(starts).toContain(start);
 });
+
+test('a session completed, invoiced and paid offline gets its invoice number after reconnect', async ({
+  open,
+  clinic,
+}) => {
+  await clinic.book(await clinic.addClient('Mina Okafor'), '11:00');
+  const phone = await offlinePhone(open, clinic);
+
+  await phone.tap(/Mina Okafor/);
+  await phone.tap('Complete');
+  await phone.tap('Issue invoice');
+  await phone.tap('Cash');
+  await phone.tap('Not now');
+  await expect(phone.button('Invoice, €700.00 · Paid')).toBeVisible();
+
+  await phone.goOnline();
+  await expect(phone.button('Invoice, INV-00001 · €700.00 · Paid')).toBeVisible();
+});
