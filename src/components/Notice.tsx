@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useAnnouncement } from '@/lib/useAnnouncement';
 import { TOUCH_TARGET, corner, space, typeface, usePalette, type Tone } from '@/theme';
 import { AppText } from './AppText';
@@ -16,6 +16,9 @@ const icons: Record<Tone, IconName> = {
   error: 'warning-outline',
 };
 
+/** The action wraps below the message if less width than this remains (at font scale 1). */
+const MIN_MESSAGE_WIDTH = 210;
+
 interface NoticeProps {
   tone: Tone;
   text: string;
@@ -27,12 +30,13 @@ interface NoticeProps {
 export function Notice({ tone, text, icon, action, onDismiss }: NoticeProps): ReactNode {
   const { t } = useTranslation();
   const tint = usePalette().tone[tone];
+  const { fontScale } = useWindowDimensions();
   const urgent = tone === 'warning' || tone === 'error';
   useAnnouncement(urgent ? text : undefined);
   return (
     <View role={urgent ? 'alert' : 'note'} style={[styles.notice, { backgroundColor: tint.fill }]}>
       <View style={styles.wrapping}>
-        <View style={styles.message}>
+        <View style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
           <Icon name={icon ?? icons[tone]} color={tint.text} />
           <AppText kind="label" color={tint.text} style={styles.text}>
             {text}
@@ -66,7 +70,7 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
-    flexBasis: '64%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

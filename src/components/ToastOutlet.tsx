@@ -1,6 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  useWindowDimensions,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useAnnouncement } from '@/lib/useAnnouncement';
 import { PaletteContext, corner, darkPalette, space, usePalette } from '@/theme';
 import { Appear } from './Appear';
@@ -9,6 +15,9 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { hideToast, setToastHeight, useToast } from './toasts';
+
+/** The action wraps below the text if less width than this remains (at font scale 1). */
+const MIN_TEXT_WIDTH = 120;
 
 interface ToastOutletProps {
   style: StyleProp<ViewStyle>;
@@ -20,6 +29,7 @@ interface ToastOutletProps {
 export function ToastOutlet({ style, onlyNew }: ToastOutletProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const { toast: latest, serial } = useToast();
   const [serialAtMount] = useState(serial);
   const toast = onlyNew && serial === serialAtMount ? null : latest;
@@ -40,20 +50,22 @@ export function ToastOutlet({ style, onlyNew }: ToastOutletProps): ReactNode {
         >
           {tone === 'error' && <Icon name="warning-outline" tone="danger" />}
           {tone === 'success' && <Icon name="checkmark-circle-outline" tone="success" />}
-          <AppText kind="label" style={styles.text}>
-            {text}
-          </AppText>
-          {action && (
-            <Button
-              kind="quiet"
-              label={action.label}
-              onPress={() => {
-                hideToast();
-                action.onPress();
-              }}
-              style={styles.action}
-            />
-          )}
+          <View style={styles.content}>
+            <AppText kind="label" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+              {text}
+            </AppText>
+            {action && (
+              <Button
+                kind="quiet"
+                label={action.label}
+                onPress={() => {
+                  hideToast();
+                  action.onPress();
+                }}
+                style={styles.action}
+              />
+            )}
+          </View>
           <IconButton
             kind="plain"
             icon="close"
@@ -84,6 +96,13 @@ const styles = StyleSheet.create({
     borderRadius: corner.md,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.24)',
   },
-  text: { flex: 1, paddingVertical: space.md, paddingLeft: 6 },
-  action: { maxWidth: '45%', paddingRight: space.xs },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: space.md, paddingLeft: 6 },
+  action: { maxWidth: '100%', paddingRight: space.xs },
 });

@@ -75,6 +75,8 @@ function Stop({ status, state }: Station): ReactNode {
         kind={current ? 'strong' : 'caption'}
         color={current ? tint.text : palette.inkSoft}
         maxFontSizeMultiplier={1.3}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         centered
         style={styles.word}
       >

@@ -199,7 +199,7 @@ export const followUps = {
     invoice_other: '{{count}} to invoice',
     payment_one: '1 unpaid',
     payment_other: '{{count}} unpaid',
-    more: '{{count}} more',
+    more: '{{count}}\u00a0more',
     settled: 'All caught up · {{amount}} taken today',
   },
   open_one: '1 thing to follow up',
