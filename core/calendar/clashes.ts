@@ -10,7 +10,7 @@ import type { Appointment } from '../rows/tables';
 import { DAY_MS } from '../time/days';
 import { byStart, extentOf, spanOf, type Span } from '../time/spans';
 import { daysOfSpan } from '../time/zones';
-import { readDiary } from './diary';
+import { readOpenTime } from './diary';
 import { isOpen, whyClosed } from './obstacles';
 
 /** Why a booking that still holds its time now lies in closed time, if it does. */
@@ -19,7 +19,7 @@ export function clashOf(rows: RowReader, appointment: Appointment): Refusal | nu
   if (!branch || !holdsTime(appointment.status)) return null;
   const span = spanOf(appointment);
   const desk = { practitionerId: appointment.practitionerId, branch };
-  return whyClosed(readDiary(rows, desk, daysOfSpan(span, branch.timezone)), span);
+  return whyClosed(readOpenTime(rows, desk, daysOfSpan(span, branch.timezone)), span);
 }
 
 /** Reaches every booking that has not ended yet. */
@@ -44,8 +44,8 @@ export function newClashes(
       const here = bookings.filter((booking) => booking.branchId === branchId);
       if (!branch || here.length === 0) return [];
       const days = daysOfSpan(extentOf(here.map(spanOf)), branch.timezone);
-      const was = readDiary(before, { practitionerId, branch }, days);
-      const is = readDiary(after, { practitionerId, branch }, days);
+      const was = readOpenTime(before, { practitionerId, branch }, days);
+      const is = readOpenTime(after, { practitionerId, branch }, days);
       return here.filter((booking) => isOpen(was, spanOf(booking)) && !isOpen(is, spanOf(booking)));
     })
     .sort(byStart);

@@ -23,8 +23,8 @@ export interface Taken extends Span {
   completed: boolean;
 }
 
-/** What decides whether time at a desk is open and free, over some days. */
-export interface Diary {
+/** What decides whether time at a desk is open, over some days. */
+export interface OpenTime {
   zone: string;
   hours: Span[];
   openings: Spanning<SlotOverride>[];
@@ -32,6 +32,10 @@ export interface Diary {
   leaves: Spanning<Leave>[];
   /** Leave beats blocked, blocked beats available, and available beats working hours. */
   open: Span[];
+}
+
+/** Open time, and the bookings that decide whether it is free. */
+export interface Diary extends OpenTime {
   taken: Taken[];
 }
 
@@ -62,11 +66,11 @@ export function readTaken(rows: RowReader, practitionerId: Id, span: Span): Take
     .sort((a, b) => a.start - b.start);
 }
 
-export function readDiary(
+export function readOpenTime(
   rows: RowReader,
   { practitionerId, branch }: Desk,
   days: DayRange,
-): Diary {
+): OpenTime {
   const zone = branch.timezone;
   const span = spanOfDays(days, zone);
   const isHere = (row: { branchId: Id | null }): boolean =>
@@ -95,7 +99,11 @@ export function readDiary(
     blocks,
     leaves,
     open: subtractSpans([...hours, ...openings], [...blocks, ...leaves]),
-    // A neighbour just across midnight still counts for the buffer.
-    taken: readTaken(rows, practitionerId, widen(span, limits.bufferMinutes * MINUTE_MS)),
   };
+}
+
+export function readDiary(rows: RowReader, desk: Desk, days: DayRange): Diary {
+  // A neighbour just across midnight still counts for the buffer.
+  const span = widen(spanOfDays(days, desk.branch.timezone), limits.bufferMinutes * MINUTE_MS);
+  return { taken: readTaken(rows, desk.practitionerId, span), ...readOpenTime(rows, desk, days) };
 }

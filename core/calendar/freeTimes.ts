@@ -43,6 +43,7 @@ export function freeTimesOn(rows: RowReader, search: TimeSearch, day: Day): Free
   if (!includesDay(bookingWindow(now, branch.timezone), day)) return [];
   // A late session may run past midnight.
   const diary = readDiary(rows, search, { from: day, to: addDays(day, 1) });
+  if (diary.open.length === 0) return [];
   const times: FreeTime[] = [];
   for (let minute = 0; minute < DAY_MINUTES; minute += SLOT_MINUTES) {
     const start = timeAt(day, minute, branch.timezone);

@@ -5,7 +5,7 @@ import { limits } from '../limits';
 import { MINUTE_MS, addMonths, type Day, type DayRange } from '../time/days';
 import { contains, overlaps, widen, type Span } from '../time/spans';
 import { clockAt, dayAt } from '../time/zones';
-import type { Diary, Taken } from './diary';
+import type { Diary, OpenTime, Taken } from './diary';
 
 /** The days that can be booked now: today until three calendar months ahead, at the branch. */
 export function bookingWindow(now: number, zone: string): DayRange {
@@ -23,11 +23,11 @@ function clockRange({ start, end }: Span, zone: string): MessageParams {
   return { start: clockAt(start, zone), end: clockAt(end, zone).replace('00:00', '24:00') };
 }
 
-export function isOpen(diary: Diary, span: Span): boolean {
+export function isOpen(diary: OpenTime, span: Span): boolean {
   return diary.open.some((open) => contains(open, span));
 }
 
-export function whyClosed(diary: Diary, span: Span): Refusal | null {
+export function whyClosed(diary: OpenTime, span: Span): Refusal | null {
   if (isOpen(diary, span)) return null;
   const leave = diary.leaves.find((closed) => overlaps(closed, span));
   if (leave) {
