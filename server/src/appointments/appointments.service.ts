@@ -15,9 +15,9 @@ import {
   type Id,
 } from '@hourwell/core';
 import { Inject, Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
 import type { SignedIn } from '../auth/callers';
 import { wholeInvoice } from '../billing/whole-invoice';
+import { matchDays } from '../rows/conditions';
 import { Readers, shownTo } from '../rows/readers.service';
 import { CLOCK } from '../tokens';
 
@@ -32,7 +32,7 @@ export class AppointmentsService {
     const { setup, actor } = caller;
     const { id } = actingFor({ rows: setup, actor }, query.practitionerId);
     const reader = this.readers.open(caller);
-    const where = sql`"practitionerId" = ${id} AND day BETWEEN ${query.from} AND ${query.to}`;
+    const where = matchDays(id, query);
     const found = groupRows(await reader.load([{ table: 'appointments', where }]));
     if (query.from < firstLoadedDay(this.clock())) {
       const inAnyZone = widen(spanOfDays(query, 'UTC'), DAY_MS);

@@ -1,6 +1,7 @@
 import { refuse, type Id } from '@hourwell/core';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { createBatchedLookup, type BatchedLookup } from '../database/batched-lookup';
 import { Database } from '../database/database';
 import { Setups, type SetupState } from '../rows/setups.service';
 import type { BusinessCaller } from './callers';
@@ -8,10 +9,19 @@ import { digestOf, newSecret } from './secrets';
 
 @Injectable()
 export class PlatformKeys {
+  private readonly byKeyHash: BatchedLookup<SetupState>;
+
   constructor(
     private readonly database: Database,
     private readonly setups: Setups,
-  ) {}
+  ) {
+    this.byKeyHash = createBatchedLookup(
+      database,
+      (keyHash) => sql`
+        SELECT "businessId", "setupStamp" FROM "platformKeys" JOIN counters USING ("businessId")
+        WHERE "keyHash" = ${keyHash}`,
+    );
+  }
 
   /** Replaces the business's key. Only a hash is kept. */
   async issue(businessId: Id): Promise<string> {
@@ -21,10 +31,7 @@ export class PlatformKeys {
   }
 
   async authenticate(key: string): Promise<BusinessCaller> {
-    const [state] = await this.database.query<SetupState>(
-      sql`SELECT "businessId", "setupStamp" FROM "platformKeys" JOIN counters USING ("businessId")
-        WHERE "keyHash" = ${digestOf(key)}`,
-    );
+    const state = await this.byKeyHash.load(digestOf(key));
     if (!state) refuse('platformKeyInvalid');
     return { businessId: state.businessId, setup: await this.setups.at(state) };
   }

@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS, existing, refuse, type Clock, type Id } from '@hourw
 import { Inject, Injectable } from '@nestjs/common';
 import { Op, type Transaction } from 'sequelize';
 import sql from 'sql-template-tag';
+import { createBatchedLookup, type BatchedLookup } from '../database/batched-lookup';
 import { Database } from '../database/database';
 import { announce } from '../live/announcements';
 import { Setups, type SetupState } from '../rows/setups.service';
@@ -32,11 +33,18 @@ const sessionsWithCounters = sql`
 
 @Injectable()
 export class Sessions {
+  private readonly byTokenHash: BatchedLookup<Session>;
+
   constructor(
     private readonly database: Database,
     private readonly setups: Setups,
     @Inject(CLOCK) private readonly clock: Clock,
-  ) {}
+  ) {
+    this.byTokenHash = createBatchedLookup(
+      database,
+      (tokenHash) => sql`${sessionsWithCounters} WHERE "tokenHash" = ${tokenHash}`,
+    );
+  }
 
   /** Returns the token, of which only a hash is kept. */
   async start({ id, businessId }: Account, transaction: Transaction): Promise<string> {
@@ -51,9 +59,7 @@ export class Sessions {
 
   async authenticate(token: string): Promise<SignedIn> {
     const tokenHash = digestOf(token);
-    const [session] = await this.database.query<Session>(
-      sql`${sessionsWithCounters} WHERE "tokenHash" = ${tokenHash}`,
-    );
+    const session = await this.byTokenHash.load(tokenHash);
     if (!session) refuse('notSignedIn');
     const caller = await this.callerOf(session);
     // Before expiry, since this answer makes the phone wipe its copy and that one does not.

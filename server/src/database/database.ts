@@ -1,6 +1,7 @@
 import type { OnApplicationShutdown } from '@nestjs/common';
 import { QueryTypes, Sequelize, Transaction } from 'sequelize';
 import type { Sql } from 'sql-template-tag';
+import { PREPARED_PREFIX, preparingDriver } from './prepared-statements';
 import { defineRowModels, type RowModels } from './row-models';
 import { defineServerModels, type ServerModels } from './server-models';
 
@@ -17,8 +18,10 @@ export class Database implements OnApplicationShutdown {
     poolSize: number,
   ) {
     this.sequelize = new Sequelize(url, {
+      dialectModule: preparingDriver,
       logging: false,
-      pool: { max: poolSize, acquire: 2 * WAIT_MS },
+      // One connection stays open, so a request after an idle period finds its plans cached.
+      pool: { min: 1, max: poolSize, acquire: 2 * WAIT_MS },
       define: { freezeTableName: true, timestamps: false },
       dialectOptions: {
         application_name: 'hourwell',
@@ -35,8 +38,22 @@ export class Database implements OnApplicationShutdown {
   }
 
   /** Runs one statement with bound values. */
-  query<Row extends object>({ text, values }: Sql, transaction?: Transaction): Promise<Row[]> {
+  query<Row extends object>(
+    { text, values }: Pick<Sql, 'text' | 'values'>,
+    transaction?: Transaction,
+  ): Promise<Row[]> {
     return this.sequelize.query<Row>(text, { bind: values, type: QueryTypes.SELECT, transaction });
+  }
+
+  /**
+   * Like `query`, but PostgreSQL may reuse the plan. Use it for frequent statements whose best plan
+   * does not depend on their values.
+   */
+  queryPrepared<Row extends object>(
+    { text, values }: Sql,
+    transaction?: Transaction,
+  ): Promise<Row[]> {
+    return this.query({ text: PREPARED_PREFIX + text, values }, transaction);
   }
 
   /** Lets several reads see the database as it was at one moment. */

@@ -1,10 +1,7 @@
 import {
-  DAY_MS,
   RowStore,
   contains,
   joinSpans,
-  timedOf,
-  utcDayAt,
   type Changes,
   type Id,
   type LinkField,
@@ -15,8 +12,8 @@ import {
   type Tables,
   type TimedTable,
 } from '@hourwell/core';
-import sql, { raw, type Sql } from 'sql-template-tag';
 import type { StoredTable } from '../database/row-models';
+import { matchIds, matchSpan } from './conditions';
 import type { RowSource, Selection } from './row-source';
 import { isSetupTable } from './setups.service';
 
@@ -34,15 +31,6 @@ interface SpanQuestion {
 
 function needsLoading(table: Table): table is StoredTable {
   return table !== 'busy' && !isSetupTable(table);
-}
-
-function overlapping(table: StoredTable, practitionerId: Id, span: Span): Sql {
-  const { start, end } = timedOf(span);
-  const exact = sql`"practitionerId" = ${practitionerId} AND start < ${end} AND "end" > ${start}`;
-  if (table !== 'appointments') return exact;
-  // They are indexed by the branch's day, which is within a day of UTC's, and last a day at most.
-  const [first, last] = [utcDayAt(span.start - 2 * DAY_MS), utcDayAt(span.end + DAY_MS)];
-  return sql`${exact} AND day BETWEEN ${first} AND ${last}`;
 }
 
 /**
@@ -135,10 +123,10 @@ export class LoadingReader {
   private takeOpenQuestions(): Selection[] {
     const byId = Array.from(this.openIds.values(), ({ table, field, ids }) => ({
       table,
-      where: sql`${raw(`"${field}"`)} = ANY (${ids})`,
+      where: matchIds(field, ids),
     }));
     const bySpan = Array.from(this.openSpans.values()).flatMap(({ table, practitionerId, spans }) =>
-      spans.map((span) => ({ table, where: overlapping(table, practitionerId, span) })),
+      spans.map((span) => ({ table, where: matchSpan(table, practitionerId, span) })),
     );
     this.openIds.clear();
     this.openSpans.clear();

@@ -1,4 +1,4 @@
-import { toInstant, type Id, type TableRow } from '@hourwell/core';
+import type { Id, Instant, TableRow } from '@hourwell/core';
 import { DataTypes, type Transaction } from 'sequelize';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Database } from '../database/database';
@@ -20,19 +20,34 @@ type StoredRow = Record<string, unknown>;
 
 const NAMING_THEIR_BUSINESS: StoredTable[] = ['branches', 'services', 'practitioners', 'clients'];
 
-/** From PostgreSQL's JSON, where amounts are numbers and days are text, to core's rows. */
-const decoders = perTable((table, columns) => {
-  const fields = Object.keys(columns).filter(
-    (field) => field !== 'businessId' || NAMING_THEIR_BUSINESS.includes(table),
-  );
-  const instants = fields.filter((field) => columns[field] === DataTypes.DATE);
-  return (stored: StoredRow): unknown => {
-    const row: StoredRow = {};
-    for (const field of fields) row[field] = stored[field];
-    for (const field of instants) row[field] &&= toInstant(Date.parse(String(row[field])));
-    return row;
-  };
-});
+/**
+ * Converts `2027-01-09T10:00:00.5+00:00` to `2027-01-09T10:00:00.500Z`, several times faster than a
+ * `Date` does. The offset is always zero, because Sequelize sets each connection's zone to UTC.
+ */
+function normalizeInstant(timestamp: string): Instant {
+  const fraction = timestamp.slice(20, -'+00:00'.length);
+  return `${timestamp.slice(0, 19)}.${fraction.padEnd(3, '0').slice(0, 3)}Z`;
+}
+
+/** The columns that make up core's row. In JSON, amounts are already numbers and days are text. */
+const columnLists = perTable((table, columns) =>
+  Object.keys(columns)
+    .filter((column) => column !== 'businessId' || NAMING_THEIR_BUSINESS.includes(table))
+    .map((column) => `"${column}"`)
+    .join(),
+);
+
+const instantColumns = perTable((_table, columns) =>
+  Object.keys(columns).filter((column) => columns[column] === DataTypes.DATE),
+);
+
+/** Modifies `row` in place. */
+function decodeRow(table: StoredTable, row: StoredRow): TableRow {
+  for (const column of instantColumns[table]) {
+    row[column] &&= normalizeInstant(row[column] as string);
+  }
+  return { table, row } as unknown as TableRow;
+}
 
 /** Reads one business's rows, and can read no other's. */
 export class RowSource {
@@ -46,26 +61,26 @@ export class RowSource {
   async select(selections: Selection[]): Promise<TableRow[]> {
     if (selections.length === 0) return [];
     const statement = join(
-      selections.map((selection) => this.queryFor(selection)),
+      selections.map((selection) => this.buildQuery(selection)),
       ' UNION ALL ',
     );
-    const lists = await this.database.query<{ table: StoredTable; rows: StoredRow[] | null }>(
-      statement,
-      this.transaction,
-    );
-    return lists.flatMap(({ table, rows }) =>
-      (rows ?? []).map((row) => ({ table, row: decoders[table](row) }) as TableRow),
-    );
+    const lists = await this.database.queryPrepared<{
+      table: StoredTable;
+      rows: StoredRow[] | null;
+    }>(statement, this.transaction);
+    return lists.flatMap(({ table, rows }) => (rows ?? []).map((row) => decodeRow(table, row)));
   }
 
-  private queryFor({ table, where, limit }: Selection): Sql {
+  private buildQuery({ table, where, limit }: Selection): Sql {
     // Unlike `=`, this test cannot tempt the planner into scanning all of a business's rows.
-    const ours = sql`${raw(businessColumnOf(table))} IS NOT DISTINCT FROM ${this.businessId}`;
-    const head = raw(`SELECT '${table}' AS "table", json_agg(found) AS rows`);
-    const rest = sql`FROM ${raw(`"${table}"`)} found WHERE ${ours} AND (${where})`;
-    if (limit === undefined) return sql`${head} ${rest}`;
-    // OFFSET 0 makes it filter first. For a small limit it would walk the whole table by id.
-    const first = sql`SELECT * FROM (SELECT * ${rest} OFFSET 0) matches ORDER BY id LIMIT ${limit}`;
-    return sql`${head} FROM (${first}) found`;
+    const inBusiness = sql`${raw(businessColumnOf(table))} IS NOT DISTINCT FROM ${this.businessId}`;
+    const matches = sql`${raw(`SELECT ${columnLists[table]} FROM "${table}"`)}
+      WHERE ${inBusiness} AND (${where})`;
+    // OFFSET 0 makes it filter first. For a small limit it would scan the whole table by id.
+    const page =
+      limit === undefined
+        ? matches
+        : sql`SELECT * FROM (${matches} OFFSET 0) matches ORDER BY id LIMIT ${limit}`;
+    return sql`SELECT ${raw(`'${table}'`)} AS "table", json_agg(found) AS rows FROM (${page}) found`;
   }
 }

@@ -87,7 +87,7 @@ export class Write {
       announcement: changes.practitioners ? { businessId } : { businessId, version },
       receipt,
     });
-    const [result] = await this.database.query<SaveResult>(statement, this.transaction);
+    const [result] = await this.database.queryPrepared<SaveResult>(statement, this.transaction);
     if (!result?.logged) refuse('keyReused');
     if (!result.allWritten) refuse('idTaken');
     this.isSaved = true;

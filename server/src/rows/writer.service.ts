@@ -36,7 +36,7 @@ export class Writer {
   }
 
   private async stepCounter(businessId: Id, transaction: Transaction): Promise<Counter> {
-    const [counter] = await this.database.query<Counter>(
+    const [counter] = await this.database.queryPrepared<Counter>(
       sql`INSERT INTO counters ("businessId") VALUES (${businessId})
         ON CONFLICT ("businessId") DO UPDATE SET version = counters.version + 1
         RETURNING "businessId", version::float8, "lastInvoiceNumber", "setupStamp"`,

@@ -77,7 +77,7 @@ export class LaterChanges {
   /** Reads from one snapshot, so that a command's rows and its key arrive together. */
   page(caller: SignedIn, since: number): Promise<ChangesPage> {
     return this.database.snapshot(async (transaction) => {
-      const waiting = await this.database.query<LoggedWrite>(
+      const waiting = await this.database.queryPrepared<LoggedWrite>(
         sql`SELECT version::float8, tables, "rowCount", "practitionerId", key FROM writes
           WHERE "businessId" = ${caller.businessId} AND version > ${since}
           ORDER BY writes.version LIMIT ${PAGE_WRITES + 1}`,
@@ -110,7 +110,7 @@ export class LaterChanges {
         where: sql`${ofBusiness(table, businessId)} AND ${inPage}`,
       })),
     );
-    const tombstones = await this.database.query<Tombstone>(
+    const tombstones = await this.database.queryPrepared<Tombstone>(
       sql`SELECT "table", "row", version::float8 FROM tombstones
         WHERE "businessId" = ${businessId} AND ${inPage}`,
       transaction,

@@ -85,7 +85,7 @@ CREATE TABLE leaves (
   reason text NOT NULL
 );
 CREATE INDEX ON leaves ("businessId", version);
-CREATE INDEX ON leaves ("practitionerId");
+CREATE INDEX ON leaves ("practitionerId", "to");
 
 CREATE TABLE "slotOverrides" (
   id uuid PRIMARY KEY,
