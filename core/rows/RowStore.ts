@@ -1,27 +1,21 @@
 import type { Id } from '../ids';
 import { DAY_MS } from '../time/days';
 import { spanOf, timedOf, type Span } from '../time/spans';
-import { listRows, groupRows, type Changes } from './changes';
+import type { Changes, Removal } from './changes';
 import { IndexedTable } from './IndexedTable';
 import type { LinkField, RowReader, TimedTable } from './reader';
-import type { Table, Tables } from './tables';
+import { tables, type Table, type Tables } from './tables';
 
-function dayKeys(practitionerId: Id, { start, end }: Span): string[] {
-  const keys: string[] = [];
-  for (let day = Math.floor(start / DAY_MS); day * DAY_MS < end; day++) {
-    keys.push(`${day}${practitionerId}`);
-  }
-  return keys;
-}
-
-function dayKeysOfRow(row: Tables[TimedTable]): string[] {
-  return dayKeys(row.practitionerId, spanOf(row));
+/** The UTC days that the span overlaps, counted from the epoch. */
+function listDayNumbers({ start, end }: Span): number[] {
+  const dayNumbers: number[] = [];
+  for (let day = Math.floor(start / DAY_MS); day * DAY_MS < end; day++) dayNumbers.push(day);
+  return dayNumbers;
 }
 
 /** Rows in memory, indexed by owner and by day. */
 export class RowStore implements RowReader {
   private readonly tables = new Map<Table, unknown>();
-  private readonly removedAt = new Map<string, number>();
 
   private table<T extends Table>(name: T): IndexedTable<Tables[T]> {
     if (!this.tables.has(name)) this.tables.set(name, new IndexedTable());
@@ -37,13 +31,17 @@ export class RowStore implements RowReader {
   }
 
   where<T extends Table>(table: T, field: LinkField<T>, id: Id): Tables[T][] {
-    return this.table(table).find(field, (row) => [row[field] as Id], id);
+    return this.table(table).find(field, (row) => row[field] as Id | null, id);
   }
 
   during<T extends TimedTable>(table: T, practitionerId: Id, span: Span): Tables[T][] {
     const { start, end } = timedOf(span);
-    const nearby = dayKeys(practitionerId, span).flatMap((key) =>
-      this.table(table).find('days', dayKeysOfRow, key),
+    // One index per practitioner, so that a manager's agenda parses no colleague's dates.
+    const getKeys = (row: Tables[T]): number[] | null =>
+      row.practitionerId === practitionerId ? listDayNumbers(spanOf(row)) : null;
+    const indexName = `days of ${practitionerId}`;
+    const nearby = listDayNumbers(span).flatMap((dayNumber) =>
+      this.table(table).find(indexName, getKeys, dayNumber),
     );
     return Array.from(new Set(nearby)).filter((row) => row.start < end && start < row.end);
   }
@@ -61,23 +59,31 @@ export class RowStore implements RowReader {
    * or of its removal wins. Returns the part that was news.
    */
   merge(changes: Changes): Changes {
-    const isNews = (table: Table, id: Id, version: number): boolean =>
-      version > (this.get(table, id)?.version ?? this.removedAt.get(table + id) ?? -1);
+    const removals = (changes.removed ?? []).filter((removal) => this.mergeRemoval(removal));
+    const merged: Changes = {};
+    for (const table of tables) {
+      const rows = this.mergeRows(table, changes[table] ?? []);
+      if (rows.length > 0) Object.assign(merged, { [table]: rows });
+    }
+    return { ...merged, removed: removals.filter(({ table, id }) => !this.get(table, id)) };
+  }
 
-    const removed = (changes.removed ?? []).filter(({ table, id, version }) => {
-      if (!isNews(table, id, version)) return false;
-      this.remove(table, id);
-      this.removedAt.set(table + id, version);
+  /** Returns whether the removal was newer than the stored version. */
+  private mergeRemoval({ table: tableName, id, version }: Removal): boolean {
+    const table = this.table(tableName);
+    if (version <= table.getVersion(id)) return false;
+    table.remove(id);
+    table.removalVersions.set(id, version);
+    return true;
+  }
+
+  /** Returns the rows that were newer than their stored version. */
+  private mergeRows<T extends Table>(tableName: T, rows: Tables[T][]): Tables[T][] {
+    const table = this.table(tableName);
+    return rows.filter((row) => {
+      if (row.version <= table.getVersion(row.id)) return false;
+      table.put(row);
       return true;
     });
-    const written = listRows(changes).filter(({ table, row }) => {
-      if (!isNews(table, row.id, row.version)) return false;
-      this.put(table, row);
-      return true;
-    });
-    return {
-      ...groupRows(written),
-      removed: removed.filter(({ table, id }) => !this.get(table, id)),
-    };
   }
 }

@@ -31,6 +31,13 @@ export function groupRows(rows: Iterable<TableRow>): RowsByTable {
   return grouped as RowsByTable;
 }
 
+/** Joins each table's rows, in the order of `parts`. */
+export function concatRows(parts: RowsByTable[]): RowsByTable {
+  return Object.fromEntries(
+    tables.map((table) => [table, parts.flatMap((part): Tables[Table][] => part[table] ?? [])]),
+  );
+}
+
 export function stampChanges(changes: Changes, version: number): Changes {
   const rows = listRows(changes).map(
     ({ table, row }) => ({ table, row: { ...row, version } }) as TableRow,

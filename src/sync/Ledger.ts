@@ -1,11 +1,4 @@
-import {
-  RowStore,
-  listRows,
-  type Changes,
-  type Clock,
-  type Id,
-  type SyncPage,
-} from '@hourwell/core';
+import { RowStore, tables, type Changes, type Clock, type Id, type SyncPage } from '@hourwell/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AccountCache, CacheContents, CacheWrite, Position, Queued } from '@/db/AccountCache';
 import { marksOf, unplacedOf, type Unplaced, type UnsentMark } from './marks';
@@ -27,7 +20,7 @@ export interface LedgerStatus extends Position {
 export type PullListener = (news: Changes, fullLoad: boolean) => void;
 
 function hasRows(changes: Changes): boolean {
-  return Boolean(changes.removed?.length) || listRows(changes).length > 0;
+  return Boolean(changes.removed?.length) || tables.some((table) => changes[table]?.length);
 }
 
 function viewOf(replayed: Replay): LedgerView {

@@ -1,11 +1,4 @@
-import {
-  DAY_MS,
-  groupRows,
-  listRows,
-  type Changes,
-  type Clock,
-  type SyncPage,
-} from '@hourwell/core';
+import { DAY_MS, concatRows, type Changes, type Clock, type SyncPage } from '@hourwell/core';
 import type { Reply } from '@/services/backend';
 import type { Connection } from './Connection';
 import type { Ledger } from './Ledger';
@@ -42,7 +35,7 @@ export class Puller {
       this.connection.status.setState({ offline: false, retrying: false, progress });
       return this.pull();
     }
-    this.handOver(page);
+    this.applyPages(page);
     return 'ok';
   }
 
@@ -52,12 +45,12 @@ export class Puller {
     return this.pages.at(-1)?.cursor ?? (isRecent ? cursor : null);
   }
 
-  private handOver({ cursor, version }: SyncPage): void {
+  private applyPages({ cursor, version }: SyncPage): void {
     const { pages } = this;
     const parts = [...pages, ...this.replies];
     this.startOver();
     this.ledger.takePull({
-      ...groupRows(parts.flatMap(listRows)),
+      ...concatRows(parts),
       removed: parts.flatMap(({ removed }) => removed ?? []),
       applied: pages.flatMap(({ applied }) => applied),
       reset: pages.some(({ reset }) => reset),
