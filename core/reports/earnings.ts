@@ -25,9 +25,10 @@ export function placeOfInvoice({ day, issuedAt, id }: Invoice): string {
 
 /** The period's invoices among these rows, newest first, voided ones too. */
 export function invoicesIn(rows: RowReader, scope: readonly Covered[], range: DayRange): Invoice[] {
-  return datedIn(rows, 'invoices', scope, range).sort((a, b) =>
-    placeOfInvoice(a) < placeOfInvoice(b) ? 1 : -1,
-  );
+  return datedIn(rows, 'invoices', scope, range)
+    .map((invoice) => ({ invoice, sortKey: placeOfInvoice(invoice) }))
+    .sort((a, b) => (a.sortKey < b.sortKey ? 1 : -1))
+    .map(({ invoice }) => invoice);
 }
 
 /** The period's totals over these rows. A phone may lack older ones that the server counts. */

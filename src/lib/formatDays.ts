@@ -1,5 +1,5 @@
 import { daysBetween, weekdayOf, type Day, type DayRange } from '@hourwell/core';
-import { t } from '@/i18n';
+import { i18n, t } from '@/i18n';
 import type { dates } from '@/i18n/en/dates';
 
 export type DayStyle = keyof typeof dates.styles;
@@ -22,8 +22,7 @@ export function dayOfMonth(day: Day): number {
   return Number(day.slice(8));
 }
 
-/** "Thu 7 Jan" unless another style is named. */
-export function formatDay(day: Day, style: DayStyle = 'short'): string {
+function translateDay(day: Day, style: DayStyle): string {
   const weekday = weekdayOf(day);
   return t(`dates.styles.${style}`, {
     wd: weekdayName(weekday, 'short'),
@@ -33,6 +32,17 @@ export function formatDay(day: Day, style: DayStyle = 'short'): string {
     month: monthName(day, 'long'),
     year: yearOf(day),
   });
+}
+
+// A day takes five i18next look-ups, and the Month view formats three months of days.
+const formattedDays = new Map<string, string>();
+
+/** "Thu 7 Jan" unless another style is named. */
+export function formatDay(day: Day, style: DayStyle = 'short'): string {
+  const cacheKey = `${i18n.language} ${style} ${day}`;
+  const text = formattedDays.get(cacheKey) ?? translateDay(day, style);
+  formattedDays.set(cacheKey, text);
+  return text;
 }
 
 /** "Today", "Tomorrow" or "Yesterday"; otherwise the day, with its year if that is another. */

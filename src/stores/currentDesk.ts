@@ -10,6 +10,9 @@ import {
 } from '@hourwell/core';
 import type { Selection } from './selectionStore';
 
+// On Hermes, `localeCompare` constructs a native collator for every call.
+const nameCollator = new Intl.Collator();
+
 export interface CurrentDesk {
   practitioner: Practitioner;
   /** Those whom the user may act for, the user first. */
@@ -35,7 +38,7 @@ export function currentDesk(
     .where('practitioners', 'businessId', me.businessId)
     .filter((other) => other.id !== me.id && other.active && actsFor(me, other))
     .filter((other) => branchesOf(other).length > 0)
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort((a, b) => nameCollator.compare(a.name, b.name));
 
   const practitioner = colleagues.find(({ id }) => id === chosen.practitionerId) ?? me;
   const branches = branchesOf(practitioner);
