@@ -70,9 +70,11 @@ program
 
 program
   .command('restored')
-  .description('after restoring a backup, make every phone load its data afresh')
+  .description('after restoring a backup, make every phone sign in and load its data afresh')
   .action(() =>
-    perform(async (admin) => [`Businesses whose phones will reload: ${await admin.restored()}`]),
+    perform(async (admin) => [
+      `Businesses whose phones will reload: ${await admin.resetAfterRestore()}`,
+    ]),
   );
 
 program.parseAsync().catch(reportFailure);

@@ -259,8 +259,11 @@ describe('a phone starts afresh', () => {
   test('after a restore', async () => {
     const { maya } = await makeClinic(server);
     await maya.pull();
-    await server.admin.restored();
-    expect(await maya.pull()).toMatchObject([{ reset: true }]);
+    await server.admin.resetAfterRestore();
+    const signedInAgain = await signIn(server, maya.email);
+    expect(await signedInAgain.read('/sync', { cursor: maya.cursor })).toMatchObject({
+      reset: true,
+    });
   });
 
   test('after a change of role, but not after a change of a flag', async () => {

@@ -115,8 +115,12 @@ export class Admin {
     if (all.length > ROWS_PER_IMPORTED_WRITE) await this.database.query(sql`ANALYZE`);
   }
 
-  /** Starts a new epoch everywhere, so that phones drop what the restored database never saw. */
-  async restored(): Promise<number> {
+  /**
+   * Starts a new epoch everywhere, so that phones drop rows that the restored database lacks.
+   * Also deletes every session, because the backup holds tokens that have been revoked since.
+   */
+  async resetAfterRestore(): Promise<number> {
+    await this.database.models.sessions.destroy({ where: {} });
     const businesses = await this.database.query(
       sql`UPDATE counters SET epoch = DEFAULT, "setupStamp" = DEFAULT RETURNING "businessId"`,
     );
