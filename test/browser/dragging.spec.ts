@@ -34,6 +34,21 @@ test('an appointment dragged from 10:00 onto a blocked 14:00 returns to 10:00 wi
   expect((await clinic.rows()).get('appointments', id).start).toBe(clinic.at('10:00'));
 });
 
+test('a refused drop scrolls back to the appointment', async ({ clinic, open }) => {
+  await clinic.book(await clinic.addClient('Ayla Demir'), '10:00');
+  const phone = await open(clinic.me);
+  const session = phone.button(/^Ayla Demir, 10:00–11:00/);
+  const grid = await phone.page.getByRole('region', { name: 'Schedule' }).boundingBox();
+
+  await phone.lift(session);
+  await phone.moveTo({ x: 200, y: grid.y + grid.height - 2 });
+  await expect(phone.button('22:00, Outside working hours')).toBeInViewport();
+  await phone.release();
+
+  await expect(toast(phone)).toContainText('Not moved. That time is outside working hours.');
+  await expect(session).toBeInViewport({ ratio: 1 });
+});
+
 test('a drop snaps to the half hour, asks with the buffer warning, and can be undone', async ({
   clinic,
   open,

@@ -32,14 +32,17 @@ export function useInitialScroll(
     const isNewTarget = target !== null && target !== applied.current.target;
     if (!isReady || !(isNewDay || isNewTarget)) return;
     applied.current = { dayKey, target };
-    if (store.getState().lift) return;
 
-    let y = isNewDay
-      ? Math.max(0, depthOf(plan, openingTime(plan, clock())) * scale.slotHeight - space.md)
-      : scroll.offset.get();
+    // A drag to another day keeps its offset, so that the card stays under the touch.
+    const isDragging = store.getState().lift !== null;
+    if (isDragging && !isNewTarget) return;
+    let y =
+      isNewDay && !isDragging
+        ? Math.max(0, depthOf(plan, openingTime(plan, clock())) * scale.slotHeight - space.md)
+        : scroll.offset.get();
     if (isNewTarget) {
       y = getOffsetToShow(frameOf(scale, target), y, scroll.height.get() - OVERLAY_HEIGHT);
     }
-    scroll.view.current?.scrollTo({ y, animated: false });
+    scroll.view.current?.scrollTo({ y, animated: isDragging });
   });
 }

@@ -1,4 +1,4 @@
-import { addDays, allows, bookingWindow } from '@hourwell/core';
+import { addDays, allows, bookingWindow, spanOf } from '@hourwell/core';
 import { useEffect, useState } from 'react';
 import type { DayPlan } from '@/agenda/dayPlan';
 import { droppedSlot } from '@/agenda/dragging';
@@ -40,9 +40,9 @@ export function useLifting(store: GridStore, plan: DayPlan): Lifting {
     return () => clearTimeout(turning);
   }, [side, day, zone, clock, haptic, setDay]);
 
-  function putBack(lift: Lift): void {
+  function cancelDrag(lift: Lift): void {
     const returning: Lift = { ...lift, phase: 'returning' };
-    if (day !== lift.fromDay) setDay(lift.fromDay);
+    setDay(lift.fromDay, spanOf(lift.session.appointment));
     store.setState({ lift: returning, liftSlot: lift.fromSlot });
     setTimeout(() => {
       if (store.getState().lift === returning) store.setState({ lift: null });
@@ -75,9 +75,11 @@ export function useLifting(store: GridStore, plan: DayPlan): Lifting {
         if (session.unplaced) return reviewChange(session.key);
         return store.setState({ prompt: { kind: 'quickActions', appointmentId: session.key } });
       }
-      if (!released || start === session.start) return putBack(lift);
+      if (!released || start === session.start) return cancelDrag(lift);
       store.setState({ lift: { ...lift, phase: 'dropped' } });
-      return (await moveSession(session, start)) ? store.setState({ lift: null }) : putBack(lift);
+      return (await moveSession(session, start))
+        ? store.setState({ lift: null })
+        : cancelDrag(lift);
     },
   };
 }
