@@ -2,7 +2,10 @@ import {
   MINUTE_MS,
   clipSpans,
   eachDay,
+  holdsTime,
+  overlaps,
   readDiary,
+  spanOf,
   spanOfDay,
   spanOfDays,
   subtractSpans,
@@ -27,6 +30,8 @@ export interface DayLoad {
   requests: number;
   /** Bookings at other branches. */
   elsewhere: number;
+  /** Bookings in closed time that have not ended yet. */
+  clashes: number;
   /** Open, unbooked and still to come. */
   freeMinutes: number;
   /** The booked share of the open time, from 0 to 1. */
@@ -53,6 +58,7 @@ export function loadsOf(rows: RowReader, desk: Desk, days: DayRange, now: number
     const booked = bookings.filter((booking) => booking.day === day);
     const requests = booked.filter(({ status }) => status === 'pending').length;
     const open = clipSpans(diary.open, span);
+    const closed = subtractSpans([span], open);
     const free = subtractSpans(open, clipSpans(diary.taken, span));
     const coming = { start: span.start + Math.ceil(depthOf(span, now)) * SLOT_MS, end: span.end };
     return {
@@ -63,6 +69,11 @@ export function loadsOf(rows: RowReader, desk: Desk, days: DayRange, now: number
       elsewhere: diary.taken.filter(
         ({ branchId, start }) => branchId !== here && span.start <= start && start < span.end,
       ).length,
+      clashes: booked
+        .filter(({ status }) => holdsTime(status))
+        .map(spanOf)
+        .filter((booking) => booking.end > now && closed.some((gap) => overlaps(gap, booking)))
+        .length,
       freeMinutes: totalLength(clipSpans(free, coming)) / MINUTE_MS,
       fullness: open.length > 0 ? 1 - totalLength(free) / totalLength(open) : 0,
     };

@@ -164,3 +164,16 @@ test('a day’s summary counts requests apart, and only the free time that is st
   ]);
   expect(loads[1].fullness).toBeCloseTo(3 / 9);
 });
+
+test.each([
+  ['08:00', 1],
+  ['11:00', 0],
+])('at %s, a partly blocked 10:00 session counts as %i clashes', (clock, expectedCount) => {
+  const practice = makePractice();
+  practice.book(`${DAY} 10:00`);
+  practice.book(`${DAY} 12:00`);
+  override(practice, 'blocked', `${DAY} 10:30`, `${DAY} 12:00`);
+  const now = Date.parse(practice.at(`${DAY} ${clock}`));
+  const [load] = loadsOf(practice.rows, deskOf(practice), { from: DAY, to: DAY }, now);
+  expect(load.clashes).toBe(expectedCount);
+});

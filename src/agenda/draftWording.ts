@@ -7,16 +7,12 @@ import {
   type Repeat,
   type Span,
 } from '@hourwell/core';
+import { weekdaysFrom } from '@/hours/week';
 import { t } from '@/i18n';
 import { formatDay, formatDayRange, weekdayName } from '@/lib/formatDays';
 import { formatClockRange, formatDuration } from '@/lib/formatTimes';
 import { dotted } from '@/lib/phrases';
 import { sameSpan, type TimeDraft } from './timeDraft';
-
-/** The weekdays in the order in which the business's week has them. */
-export function weekdaysFrom(weekStartsOn: number): number[] {
-  return Array.from({ length: 7 }, (_, place) => (weekStartsOn + place) % 7);
-}
 
 function everyWeekday(weekday: number): string {
   return t('blocking.everyWeekday').split(' ')[weekday] ?? '';

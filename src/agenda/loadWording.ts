@@ -25,5 +25,10 @@ export function loadPhrases(load: DayLoad): string[] {
 }
 
 export function spokenLoad(load: DayLoad, isToday: boolean): string {
-  return spoken(formatDay(load.day, 'long'), isToday && t('dates.today'), ...loadPhrases(load));
+  return spoken(
+    formatDay(load.day, 'long'),
+    isToday && t('dates.today'),
+    ...loadPhrases(load),
+    load.clashes > 0 && t('agenda.load.clashes', { count: load.clashes }),
+  );
 }

@@ -131,6 +131,7 @@ test('a leave day gives its reason, and can be worked without ending the rest', 
   await expect(phone.button('On leave · Flu · 6–8 Jan')).toBeVisible();
   await phone.tap('13:00, On leave');
   await expect(sheet(phone, 'On leave')).toContainText('Flu');
+  await phone.expectAccessible();
   await phone.tap(/^Work on this day/);
   await expect(phone.button('13:00, Free')).toBeVisible();
   await expect(radio(phone, 'Friday 8 January 2027, On leave')).toBeVisible();

@@ -152,6 +152,8 @@ test('a repeat shows its clash before saving, and the kept session is marked', a
   await phone.field('Your own label').pressSequentially(' Peer group ');
   await phone.tap('Repeat: Never');
   await phone.tap(radio(phone, 'Weekly'));
+  await expect(phone.text('8 Thursdays, the last on 25 Feb')).toBeVisible();
+  await phone.expectAccessible();
   await phone.tap('Done');
   await expect(phone.button('Repeat: Thursdays until 25 Feb')).toBeVisible();
   await expect(phone.page.getByRole('alert')).toContainText('8 Thursdays; 1 has a session');
@@ -170,7 +172,7 @@ test('a repeat shows its clash before saving, and the kept session is marked', a
     .toEqual(['07', '08', '21', '22'].map((date) => `01-${date} 14:00–14:30 Peer group`));
 
   await phone.tap(radio(phone, 'Month'));
-  await phone.tap(/^Thursday 21 January/);
+  await phone.tap(/^Thursday 21 January.*, 1 clash$/);
   await expect(phone.button(/^Ayla Demir, 14:00–15:00.*Scheduled, Clash$/)).toBeVisible();
 });
 

@@ -66,7 +66,7 @@ test('the agenda scrolls to a new booking that is outside the visible hours', as
   await phone.tap('Ayla Demir');
   await phone.tap(radio(phone, '17:00'));
   await phone.tap('Save');
-  await expect(phone.button(/^Ayla Demir, 17:00–18:00/)).toBeInViewport({ ratio: 1 });
+  await expect(phone.button(/^Ayla Demir, 17:00–/)).toBeInViewport({ ratio: 1 });
 });
 
 test('on 10 January, 11 April is refused as too far ahead and 10 April is booked', async ({

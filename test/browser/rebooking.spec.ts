@@ -83,6 +83,7 @@ test('leave keeps, moves and cancels its bookings one by one offline, and Undo t
   await phone.tap('Review');
 
   await phone.tap(/^Noor Haddad/);
+  await phone.expectAccessible();
   await phone.tap('Choose another time');
   await expect(radio(phone, 'Monday 11 January 2027, no free times')).toBeVisible();
   await phone.tap(radio(phone, /^Wednesday 13 January/));

@@ -21,6 +21,7 @@ test.describe('with no hours yet', () => {
     await phone.tap('To: 20:00');
     await phone.tap(radio(phone, '24:00'));
     await phone.tap(phone.page.getByRole('checkbox', { name: 'Saturday' }));
+    await phone.expectAccessible();
     await phone.tap('Save');
     await expect(phone.button('Saturday, 09:00–17:00, 18:00–24:00')).toBeVisible();
 

@@ -89,7 +89,7 @@ const useStyles = paletteStyles((palette) => ({
   },
   clock: { fontSize: 11.5 },
   time: { flex: 1 },
-  leave: { backgroundColor: palette.raised },
+  leave: { backgroundColor: `${palette.tone.warning.fill}8c` },
   band: { position: 'absolute', left: 0, right: 0 },
   open: { backgroundColor: palette.freeTime },
   opened: {

@@ -7,11 +7,12 @@ import { Icon } from '../Icon';
 export const standingIcons = { leave: 'airplane', blocked: 'lock-closed' } as const;
 
 interface LoadMarkProps extends Pick<DayLoad, 'standing' | 'fullness'> {
+  hasClash?: boolean;
   onAccent?: boolean;
 }
 
 /** A bar that fills as a day is booked, or the sign of what closes the day. */
-export function LoadMark({ standing, fullness, onAccent }: LoadMarkProps): ReactNode {
+export function LoadMark({ standing, fullness, hasClash, onAccent }: LoadMarkProps): ReactNode {
   const palette = usePalette();
   const color = onAccent ? palette.onAccent : palette.accent;
   return (
@@ -24,12 +25,19 @@ export function LoadMark({ standing, fullness, onAccent }: LoadMarkProps): React
           <View style={[styles.filled, { width: `${fullness * 100}%`, backgroundColor: color }]} />
         </View>
       )}
+      {hasClash && <Icon name="warning" size={12} tone={onAccent ? 'onAccent' : 'danger'} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  mark: { height: 12, alignItems: 'center', justifyContent: 'center' },
+  mark: {
+    height: 12,
+    flexDirection: 'row',
+    gap: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   track: { width: 24, height: 4, overflow: 'hidden', borderRadius: corner.pill },
   filled: { height: 4, borderRadius: corner.pill },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import type { DayLoad } from '@/agenda/dayLoad';
 import { spokenLoad } from '@/agenda/loadWording';
 import { dayOfMonth } from '@/lib/formatDays';
@@ -14,6 +14,10 @@ import { NARROW_TEXT_SCALE } from './gridMeasures';
 import { LoadMark } from './LoadMark';
 import { readerActions } from './readerActions';
 import type { CalendarProps } from './WeekStrip';
+
+const MIN_DAY_HEIGHT = 84;
+/** Of the window height, so that six weeks fill a tablet. */
+const DAY_HEIGHT_RATIO = 0.1;
 
 const countLooks = {
   sessions: { status: 'scheduled', icon: 'person' },
@@ -55,6 +59,10 @@ export function MonthDay({ load, isToday, focusable, onShapeDay }: MonthDayProps
   const showDay = useSelection((selection) => selection.showDay);
   const { day, standing, fullness, sessions, requests } = load;
   const shape = { label: t('agenda.actions.shapeDay'), onPress: () => onShapeDay(day) };
+  const minHeight = Math.max(
+    MIN_DAY_HEIGHT,
+    Math.floor(useWindowDimensions().height * DAY_HEIGHT_RATIO),
+  );
   const tone = standing === 'open' ? 'strong' : 'soft';
 
   return (
@@ -64,7 +72,7 @@ export function MonthDay({ load, isToday, focusable, onShapeDay }: MonthDayProps
       tabIndex={focusable ? 0 : -1}
       onPress={() => showDay(day)}
       onLongPress={shape.onPress}
-      style={[styles.day, styles[standing]]}
+      style={[styles.day, styles[standing], { minHeight }]}
       {...readerActions([shape])}
     >
       <View style={[styles.date, isToday && styles.today]}>
@@ -80,17 +88,17 @@ export function MonthDay({ load, isToday, focusable, onShapeDay }: MonthDayProps
         <BookingCount kind="sessions" count={sessions} />
         <BookingCount kind="requests" count={requests} />
       </View>
-      <LoadMark standing={standing} fullness={fullness} />
+      <LoadMark standing={standing} fullness={fullness} hasClash={load.clashes > 0} />
     </Touchable>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
-  day: { flex: 1, minHeight: 84, alignItems: 'center', gap: 2, paddingVertical: space.xs },
+  day: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.xs },
   open: { backgroundColor: palette.freeTime },
   closed: { backgroundColor: palette.page },
   blocked: { backgroundColor: palette.blockedTime },
-  leave: { backgroundColor: palette.raised },
+  leave: { backgroundColor: palette.tone.warning.fill },
   date: {
     minWidth: 24,
     minHeight: 24,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { firstOfMonth, monthAround, monthNumberOf, weeksAround } from '@/agenda/calendarPages';
-import { weekdaysFrom } from '@/agenda/draftWording';
+import { weekdaysFrom } from '@/hours/week';
 import { formatDay, weekdayName } from '@/lib/formatDays';
 import { useBusiness } from '@/stores/useRows';
 import { useSelection } from '@/stores/useSelection';
@@ -79,6 +79,9 @@ export function MonthView({ day, today, onShapeDay }: CalendarProps): ReactNode 
         <Key text={t('agenda.legend.leave')}>
           <LoadMark standing="leave" fullness={0} />
         </Key>
+        <Key text={t('agenda.time.clash')}>
+          <Icon name="warning" size={12} tone="danger" />
+        </Key>
       </Cluster>
     </ScrollView>
   );
@@ -153,6 +156,11 @@ const useStyles = paletteStyles((palette) => ({
   month: { gap: 1, paddingVertical: 1, backgroundColor: palette.line },
   week: { flexDirection: 'row', gap: 1 },
   otherMonth: { flex: 1, backgroundColor: palette.page },
-  legend: { justifyContent: 'center', columnGap: 10, paddingVertical: space.lg },
+  legend: {
+    justifyContent: 'center',
+    columnGap: space.lg,
+    paddingVertical: space.lg,
+    paddingHorizontal: space.xxl,
+  },
   key: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));

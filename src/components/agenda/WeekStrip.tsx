@@ -93,7 +93,12 @@ function Week({ number, current, turns, day: shown, today, onShapeDay }: WeekPro
             <AppText kind="heading" tone={tone} maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
               {dayOfMonth(day)}
             </AppText>
-            <LoadMark standing={standing} fullness={fullness} onAccent={chosen} />
+            <LoadMark
+              standing={standing}
+              fullness={fullness}
+              hasClash={load.clashes > 0}
+              onAccent={chosen}
+            />
           </Touchable>
         );
       })}

@@ -53,12 +53,7 @@ export function DraftFooter({ store, draft, reading, days }: DraftFooterProps): 
       />
       <Cluster>
         {editable && !resizable && (
-          <Button
-            grow
-            kind="secondary"
-            label={t('common.edit')}
-            onPress={() => void edit(editable)}
-          />
+          <Button kind="secondary" label={t('common.edit')} onPress={() => void edit(editable)} />
         )}
         {resizable && (
           <Button

@@ -78,4 +78,4 @@ function OwnLabel({ initial, focused, onChange }: OwnLabelProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ snug: { marginRight: -3, paddingHorizontal: 8 } });
+const styles = StyleSheet.create({ snug: { marginRight: -3, paddingHorizontal: 7 } });

@@ -9,17 +9,16 @@ import {
 } from '@hourwell/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { describeDays, describeRepeat, weekdaysFrom } from '@/agenda/draftWording';
-import { weekdayName } from '@/lib/formatDays';
+import { describeDays, describeRepeat } from '@/agenda/draftWording';
+import { weekdaysFrom } from '@/hours/week';
+import { formatDay } from '@/lib/formatDays';
 import { useBusiness } from '@/stores/useRows';
-import { space } from '@/theme';
 import { Button } from '../Button';
-import { Chip, ChipChoice } from '../Chip';
-import { Cluster } from '../Cluster';
+import { ChipChoice } from '../Chip';
 import { DayField } from '../forms/DayField';
+import { FieldFrame } from '../forms/FieldFrame';
 import { PickerButton } from '../forms/PickerButton';
-import { SectionLabel } from '../SectionLabel';
+import { WeekdayChips } from '../hours/WeekdayChips';
 import { Segments } from '../Segments';
 import { Sheet } from '../sheets/Sheet';
 
@@ -41,7 +40,8 @@ export function RepeatField({ first, value, onChange }: RepeatFieldProps): React
   const [open, setOpen] = useState(false);
   const title = t('blocking.repeat.title');
   const days = value && value.until >= first ? repeatDays(first, value, weekStartsOn) : null;
-  const shown = value && { ...value, until: days?.at(-1) ?? value.until };
+  const lastDay = days?.at(-1);
+  const shown = value && { ...value, until: lastDay ?? value.until };
 
   return (
     <>
@@ -55,7 +55,14 @@ export function RepeatField({ first, value, onChange }: RepeatFieldProps): React
       {open && (
         <Sheet
           title={title}
-          subtitle={days ? describeDays(days) : undefined}
+          subtitle={
+            days && lastDay
+              ? t('blocking.repeat.summary', {
+                  days: describeDays(days),
+                  last: formatDay(lastDay, 'date'),
+                })
+              : undefined
+          }
           onClose={() => setOpen(false)}
           footer={<Button label={t('common.done')} onPress={() => setOpen(false)} />}
         >
@@ -85,38 +92,30 @@ function Pattern({ first, value, onChange }: RepeatFieldProps<Repeat>): ReactNod
   const afterMonths = (count: number): Day => addDays(addMonths(first, count), -1);
   const setUntil = (until: Day): void => onChange({ ...value, until });
 
-  function toggle(toggled: number): void {
-    const weekdays = week.filter((weekday) => chosen.includes(weekday) !== (weekday === toggled));
+  function setWeekdays(weekdays: number[]): void {
     if (weekdays.length > 0) onChange({ ...value, weekdays });
   }
 
   return (
     <>
-      <SectionLabel flush title={t('blocking.repeat.on')} />
-      <Cluster style={styles.week}>
-        {week.map((weekday) => (
-          <Chip
-            key={weekday}
-            role="checkbox"
-            label={weekdayName(weekday, 'short')}
-            spokenLabel={weekdayName(weekday)}
-            checked={chosen.includes(weekday)}
-            onPress={() => toggle(weekday)}
-            style={styles.weekday}
-          />
-        ))}
-      </Cluster>
-      <SectionLabel flush title={t('blocking.repeat.length')} />
-      <ChipChoice
-        label={t('blocking.repeat.length')}
-        options={[
-          { value: usualEnd(first), label: t('blocking.repeat.lengths.weeks') },
-          { value: afterMonths(3), label: t('blocking.repeat.lengths.quarter') },
-          { value: afterMonths(limits.repeatMonths), label: t('blocking.repeat.lengths.year') },
-        ]}
-        value={value.until}
-        onChange={setUntil}
+      <WeekdayChips
+        label={t('blocking.repeat.on')}
+        weekdays={week}
+        value={chosen}
+        onChange={setWeekdays}
       />
+      <FieldFrame label={t('blocking.repeat.length')}>
+        <ChipChoice
+          label={t('blocking.repeat.length')}
+          options={[
+            { value: usualEnd(first), label: t('blocking.repeat.lengths.weeks') },
+            { value: afterMonths(3), label: t('blocking.repeat.lengths.quarter') },
+            { value: afterMonths(limits.repeatMonths), label: t('blocking.repeat.lengths.year') },
+          ]}
+          value={value.until}
+          onChange={setUntil}
+        />
+      </FieldFrame>
       <DayField
         label={t('blocking.repeat.until')}
         icon="calendar-outline"
@@ -128,8 +127,3 @@ function Pattern({ first, value, onChange }: RepeatFieldProps<Repeat>): ReactNod
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  week: { gap: space.xs },
-  weekday: { flexGrow: 1, maxWidth: 96, paddingHorizontal: space.xs },
-});

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Animated, { scrollTo, useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { captionOfSpan } from '@/agenda/draftWording';
+import { overrideAt } from '@/agenda/dragging';
 import { getOffsetToShow } from '@/agenda/scrolling';
 import { frameOf } from '@/agenda/slots';
 import { corner, paletteStyles, space } from '@/theme';
@@ -22,6 +23,8 @@ function Outline({ span, plan, scale, scroll }: GridParts & { span: Span }): Rea
   const { view, offset, height: windowHeight, covered, dragging } = scroll;
   const { top, height } = frameOf(scale, span);
   const { slotHeight } = scale;
+  // A block or opening has its own label in the first slot, so the caption moves onto the border.
+  const captionTop = overrideAt(plan, span.start) ? -space.md : space.xs;
 
   // Whenever the sheet or one of its fields would hide the selection, the grid brings it back.
   useAnimatedReaction(
@@ -38,13 +41,18 @@ function Outline({ span, plan, scale, scroll }: GridParts & { span: Span }): Rea
   );
   const inView = useAnimatedStyle(() => ({
     transform: [
-      { translateY: Math.max(0, Math.min(offset.get() + space.lg - top, height - slotHeight)) },
+      {
+        translateY: Math.max(
+          0,
+          Math.min(offset.get() + space.xs - captionTop - top, height - slotHeight),
+        ),
+      },
     ],
   }));
 
   return (
     <View style={[styles.outline, { top, height: height + 1 }]}>
-      <Animated.View style={[styles.caption, inView]}>
+      <Animated.View style={[styles.caption, { marginTop: captionTop }, inView]}>
         <AppText kind="mono" tone="onAccent" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
           {captionOfSpan(span, plan.zone)}
         </AppText>
@@ -67,8 +75,7 @@ const useStyles = paletteStyles((palette) => ({
   caption: {
     paddingHorizontal: space.sm,
     paddingVertical: 2,
-    marginTop: -space.md,
-    marginLeft: space.sm,
+    marginLeft: space.xs,
     borderRadius: corner.pill,
     backgroundColor: palette.accent,
   },

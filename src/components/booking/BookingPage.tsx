@@ -68,7 +68,7 @@ export function BookingPage({ link, services, usualService }: BookingPageProps):
     }
     const when = formatMoment(first.session.start, branch.timezone);
     const isSaved = act(intentsOfPlan(dates), {
-      done: t('booking.booked', { name: client.name, when, count }),
+      done: t('booking.booked', { when, count }),
       undo: createUndoIntents,
     });
     if (!isSaved) return;

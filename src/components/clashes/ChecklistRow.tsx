@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { newsOf, type ChecklistItem } from '@/clashes/checklist';
 import { formatMoment } from '@/lib/formatTimes';
 import { spoken } from '@/lib/phrases';
@@ -12,12 +12,16 @@ import { ChoiceRow } from '../ChoiceRow';
 import { ContactButtons } from '../ContactButtons';
 import { rowStyles } from '../ListRow';
 
+/** Below this window width, divided by the font scale, the contact buttons form a column. */
+const MIN_INLINE_WIDTH = 340;
+
 export function ChecklistRow({
   item: { appointment, client, zone, change, told, ...item },
 }: {
   item: ChecklistItem;
 }): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const setTold = useChecklist((checklist) => checklist.setTold);
   const sender = useRow('practitioners', appointment.practitionerId)?.name ?? '';
   const { name } = client;
@@ -50,15 +54,19 @@ export function ChecklistRow({
           )}
         </ChoiceRow>
       </View>
-      <ContactButtons
-        client={client}
-        text={t(`checklist.message.${change}`, { name, was, when, sender })}
-      />
+      <View style={[styles.buttons, width / fontScale >= MIN_INLINE_WIDTH && styles.inline]}>
+        <ContactButtons
+          client={client}
+          text={t(`checklist.message.${change}`, { name, was, when, sender })}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingRight: space.md },
+  buttons: { gap: space.sm, paddingVertical: space.sm },
+  inline: { flexDirection: 'row' },
   choice: { flex: 1, marginRight: -space.lg },
 });

@@ -7,17 +7,14 @@ import { USUAL_DAY, nextRange, rangesOn, weekIntent, weekdaysFrom, withDays } fr
 import { weekdayName } from '@/lib/formatDays';
 import { useBusiness } from '@/stores/useRows';
 import { useDesk } from '@/stores/useSelection';
-import { space } from '@/theme';
 import { Button } from '../Button';
-import { Chip } from '../Chip';
 import { ClashNotice } from '../clashes/ClashNotice';
-import { Cluster } from '../Cluster';
-import { FieldFrame } from '../forms/FieldFrame';
 import { RowGroup } from '../RowGroup';
 import { Sheet } from '../sheets/Sheet';
 import { SwitchRow } from '../SwitchRow';
 import { useAct, type ActOptions } from '../sync/useAct';
 import { RangeFields } from './RangeFields';
+import { WeekdayChips } from './WeekdayChips';
 
 interface DayHoursSheetProps {
   week: HourRange[];
@@ -67,9 +64,9 @@ export function DayHoursSheet({ week, weekday, onClose }: DayHoursSheetProps): R
           onChange={(works) => setRanges(works ? opened : [])}
         />
       </RowGroup>
-      {ranges.map((range, place) => (
+      {ranges.map((range, index) => (
         <RangeFields
-          key={place}
+          key={index}
           range={range}
           onChange={(changed) =>
             setRanges(ranges.map((other) => (other === range ? changed : other)))
@@ -87,35 +84,16 @@ export function DayHoursSheet({ week, weekday, onClose }: DayHoursSheetProps): R
           style={styles.add}
         />
       )}
-      <FieldFrame label={t('hours.day.copy')}>
-        <Cluster role="group" aria-label={t('hours.day.copy')} style={styles.days}>
-          {weekdaysFrom(weekStartsOn)
-            .filter((other) => other !== weekday)
-            .map((other) => (
-              <Chip
-                key={other}
-                role="checkbox"
-                label={weekdayName(other, 'short')}
-                spokenLabel={weekdayName(other)}
-                checked={copies.includes(other)}
-                onPress={() =>
-                  setCopies(
-                    copies.includes(other)
-                      ? copies.filter((day) => day !== other)
-                      : [...copies, other],
-                  )
-                }
-                style={styles.day}
-              />
-            ))}
-        </Cluster>
-      </FieldFrame>
+      <WeekdayChips
+        label={t('hours.day.copy')}
+        weekdays={weekdaysFrom(weekStartsOn).filter((other) => other !== weekday)}
+        value={copies}
+        onChange={setCopies}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   add: { alignSelf: 'flex-start', paddingHorizontal: 0 },
-  days: { gap: space.xs },
-  day: { flexGrow: 1, paddingHorizontal: space.xs },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { minutesIn, rangeInWords, rangesOn, weekAt, weekdaysFrom } from '@/hours/week';
 import { weekdayName } from '@/lib/formatDays';
 import { formatDuration } from '@/lib/formatTimes';
@@ -13,29 +14,37 @@ import { SectionLabel } from '../SectionLabel';
 import { DayHoursSheet } from './DayHoursSheet';
 import { UsualWeeks } from './UsualWeeks';
 
+/** Below this window width, divided by the font scale, the hours go under the weekday. */
+const MIN_INLINE_WIDTH = 290;
+
 export function WeekList(): ReactNode {
   const { t } = useTranslation();
   const { desk } = useDesk();
   const { weekStartsOn } = useBusiness();
   const week = useRows((rows) => weekAt(rows, desk));
   const [editing, setEditing] = useState<number | null>(null);
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
 
-  function row(weekday: number): ReactNode {
+  function renderRow(weekday: number): ReactNode {
     const ranges = rangesOn(week, weekday).map(rangeInWords);
     const works = ranges.length > 0;
     const lines = works ? ranges : [t('hours.dayOff')];
+    const hours = (
+      <AppText kind={works ? 'mono' : 'caption'} tone={works ? 'strong' : 'faint'}>
+        {lines.join('\n')}
+      </AppText>
+    );
     return (
       <ListRow
         key={weekday}
         title={weekdayName(weekday)}
         label={spoken(weekdayName(weekday), ...lines)}
-        trailing={
-          <AppText kind={works ? 'mono' : 'caption'} tone={works ? 'strong' : 'faint'}>
-            {lines.join('\n')}
-          </AppText>
-        }
+        trailing={!isStacked && hours}
         onPress={() => setEditing(weekday)}
-      />
+      >
+        {isStacked ? hours : undefined}
+      </ListRow>
     );
   }
 
@@ -52,7 +61,7 @@ export function WeekList(): ReactNode {
           )
         }
       />
-      <RowGroup>{weekdaysFrom(weekStartsOn).map(row)}</RowGroup>
+      <RowGroup>{weekdaysFrom(weekStartsOn).map(renderRow)}</RowGroup>
       {editing !== null && (
         <DayHoursSheet week={week} weekday={editing} onClose={() => setEditing(null)} />
       )}

@@ -15,6 +15,8 @@ export const agenda = {
     sessions_other: '{{count}} sessions',
     requests_one: '{{count}} request',
     requests_other: '{{count}} requests',
+    clashes_one: '{{count}} clash',
+    clashes_other: '{{count}} clashes',
     elsewhere: '{{count}} elsewhere',
     none: 'No sessions',
     free: '{{length}} free',
@@ -72,7 +74,7 @@ export const agenda = {
     failed: 'Earlier sessions could not be loaded. Tap to try again.',
   },
   move: {
-    hint: 'Drag to a side for another day',
+    hint: 'Drag left or right for another day',
     title: 'Move {{name}}?',
     message: 'From {{from}}\nto {{to}}',
     confirm: 'Move',

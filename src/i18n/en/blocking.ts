@@ -51,6 +51,7 @@ export const blocking = {
     length: 'For',
     lengths: { weeks: '8 weeks', quarter: '3 months', year: '1 year' },
     until: 'Until',
+    summary: '{{days}}, the last on {{last}}',
     everyDay: 'Every day',
     weeklyUntil: '{{days}} until {{until}}',
     fortnightlyUntil: '{{days}}, fortnightly until {{until}}',

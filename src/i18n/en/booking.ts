@@ -76,6 +76,6 @@ export const booking = {
   },
   save_one: 'Save',
   save_other: 'Save {{count}} appointments',
-  booked_one: '{{name}} is booked for {{when}}',
-  booked_other: '{{name}} is booked {{count}} times from {{when}}',
+  booked_one: 'Booked for {{when}}',
+  booked_other: '{{count}} sessions booked',
 } as const;

@@ -2,7 +2,7 @@ export const clashes = {
   notice: {
     single: '{{day}} has a session at {{clock}}. It stays booked.',
     several: '{{count}} sessions are in the way. They stay booked.',
-    inSeries_one: '{{lead}}; 1 has a session, on {{day}} at {{clock}}. It stays booked.',
+    inSeries_one: '{{lead}}; 1 has a session ({{day}}, {{clock}}). It stays booked.',
     inSeries_other: '{{lead}}; {{count}} sessions are in the way. They stay booked.',
     move: 'Move',
     review: 'Review',
