@@ -59,7 +59,7 @@ export function AmountRow({
 const styles = StyleSheet.create({
   row: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  title: { flexGrow: 1, maxWidth: '100%', flexBasis: '50%' },
   amount: { fontSize: 14, lineHeight: 21 },
   struck: { textDecorationLine: 'line-through' },
   tight: { maxWidth: '100%', rowGap: space.xs },

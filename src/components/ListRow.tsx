@@ -143,7 +143,7 @@ export const rowStyles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.md,
   },
-  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  words: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   // A long detail wraps beside the value instead of pushing it to a line of its own.
   yielding: { flexBasis: '50%' },
   value: { flexShrink: 1 },

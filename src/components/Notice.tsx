@@ -70,13 +70,13 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     padding: space.md,
   },
-  text: { flex: 1, fontFamily: typeface.regular },
+  text: { flexShrink: 1, fontFamily: typeface.regular },
   control: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,

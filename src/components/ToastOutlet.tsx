@@ -103,6 +103,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  text: { flexGrow: 1, flexShrink: 1, paddingVertical: space.md, paddingLeft: 6 },
+  text: { flexGrow: 1, maxWidth: '100%', paddingVertical: space.md, paddingLeft: 6 },
   action: { maxWidth: '100%', paddingRight: space.xs },
 });

@@ -59,7 +59,7 @@ export function FieldError({
 
 export const useFieldStyles = paletteStyles((palette) => ({
   frame: { gap: 6 },
-  grow: { flexGrow: 1, flexShrink: 1, alignSelf: 'flex-start' },
+  grow: { flexGrow: 1, maxWidth: '100%', alignSelf: 'flex-start' },
   rowError: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   box: {
     minHeight: 48,

@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: space.md,
   },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexGrow: 1, maxWidth: '100%' },
   bar: { transformOrigin: 'left' },
 });

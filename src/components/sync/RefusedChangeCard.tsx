@@ -116,6 +116,6 @@ export function RefusedChangeCard({ queued, refusal }: RefusedChangeCardProps): 
 
 const styles = StyleSheet.create({
   lines: { gap: space.xs / 2 },
-  remedy: { flexGrow: 2, flexShrink: 1 },
+  remedy: { flexGrow: 2, maxWidth: '100%' },
   discard: { flexGrow: 1 },
 });
