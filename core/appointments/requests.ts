@@ -37,9 +37,10 @@ export function requestAppointment(context: RuleContext<null>, request: Appointm
     clientId: request.client.id,
   });
   const refused = checkTime(context, desk, spanOf(appointment)).refusal;
+  // Recorded before any refusal, which discards it, so that the server loads all rows in one query.
+  record(context, 'request', appointment);
   // Why a practitioner is away is no business of the public's.
   const shown = refused?.code === 'onLeave' ? refusal('notAvailable') : refused;
   enforce(context, { refusal: shown, warnings: [] });
   if (Date.parse(request.start) <= now) refuse('timePassed');
-  record(context, 'request', appointment);
 }

@@ -88,8 +88,8 @@ export function readOpenTime(
   const openings = ofKind('available');
   const blocks = ofKind('blocked');
   const leaves = rows
-    .where('leaves', 'practitionerId', practitionerId)
-    .filter((row) => isHere(row) && row.from <= days.to && days.from <= row.to)
+    .getLeaves(practitionerId, days)
+    .filter(isHere)
     .map((row) => ({ ...spanOfDays(row, zone), row }));
 
   return {

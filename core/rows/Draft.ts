@@ -1,9 +1,10 @@
 import type { Id } from '../ids';
+import type { DayRange } from '../time/days';
 import type { Span } from '../time/spans';
 import { listRows, type Changes, type Removal } from './changes';
 import type { LinkField, RowReader, TimedTable } from './reader';
 import { RowStore } from './RowStore';
-import type { Table, Tables } from './tables';
+import type { Leave, Table, Tables } from './tables';
 
 /** Unsaved writes laid over other rows: a rule's working copy, or the phone's replayed queue. */
 export class Draft implements RowReader {
@@ -22,6 +23,10 @@ export class Draft implements RowReader {
 
   during<T extends TimedTable>(table: T, practitionerId: Id, span: Span): Tables[T][] {
     return this.overlay(table, (rows) => rows.during(table, practitionerId, span));
+  }
+
+  getLeaves(practitionerId: Id, days: DayRange): Leave[] {
+    return this.overlay('leaves', (rows) => rows.getLeaves(practitionerId, days));
   }
 
   put<T extends Table>(table: T, row: Tables[T]): void {

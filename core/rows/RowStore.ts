@@ -1,10 +1,10 @@
 import type { Id } from '../ids';
-import { DAY_MS } from '../time/days';
+import { DAY_MS, type DayRange } from '../time/days';
 import { spanOf, timedOf, type Span } from '../time/spans';
 import type { Changes, Removal } from './changes';
 import { IndexedTable } from './IndexedTable';
 import type { LinkField, RowReader, TimedTable } from './reader';
-import { tables, type Table, type Tables } from './tables';
+import { tables, type Leave, type Table, type Tables } from './tables';
 
 /** The UTC days that the span overlaps, counted from the epoch. */
 function listDayNumbers({ start, end }: Span): number[] {
@@ -44,6 +44,11 @@ export class RowStore implements RowReader {
       this.table(table).find(indexName, getKeys, dayNumber),
     );
     return Array.from(new Set(nearby)).filter((row) => row.start < end && start < row.end);
+  }
+
+  getLeaves(practitionerId: Id, { from, to }: DayRange): Leave[] {
+    const leaves = this.where('leaves', 'practitionerId', practitionerId);
+    return leaves.filter((leave) => leave.from <= to && from <= leave.to);
   }
 
   put<T extends Table>(table: T, row: Tables[T]): void {

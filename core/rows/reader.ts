@@ -1,6 +1,7 @@
 import type { Id } from '../ids';
+import type { DayRange } from '../time/days';
 import type { Span } from '../time/spans';
-import type { Table, Tables } from './tables';
+import type { Leave, Table, Tables } from './tables';
 
 export type TimedTable = 'appointments' | 'busy' | 'slotOverrides';
 
@@ -8,7 +9,7 @@ export type LinkField<T extends Table> = keyof Tables[T] &
   ('businessId' | 'practitionerId' | 'clientId' | 'invoiceId' | 'seriesId');
 
 /**
- * The three questions that rules and screens may ask of one business's rows. The phone answers
+ * The questions that rules and screens may ask of one business's rows. The phone answers
  * from memory and the server from PostgreSQL. Lists come in no particular order.
  */
 export interface RowReader {
@@ -16,4 +17,6 @@ export interface RowReader {
   where<T extends Table>(table: T, field: LinkField<T>, id: Id): Tables[T][];
   /** A practitioner's rows, at any branch, that overlap the span. */
   during<T extends TimedTable>(table: T, practitionerId: Id, span: Span): Tables[T][];
+  /** A practitioner's leaves, at any branch, that include at least one of `days`. */
+  getLeaves(practitionerId: Id, days: DayRange): Leave[];
 }

@@ -37,7 +37,7 @@ function keepMeaningOfBookings(rows: RowReader, businessId: Id, file: BusinessFi
   }
   file.branches.forEach(({ key, timezone }, index) => {
     const old = rows.get('branches', setupIdOf(businessId, 'branches', key));
-    if (!old || resolvedZone(old.timezone) === timezone) return;
+    if (!old || old.timezone === timezone || resolvedZone(old.timezone) === timezone) return;
     if (bookedBranchIds(rows, businessId).includes(old.id)) {
       refuse('fixedByBookings', { field: `branches[${index}].timezone`, value: old.timezone });
     }

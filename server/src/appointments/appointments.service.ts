@@ -33,7 +33,9 @@ export class AppointmentsService {
     const { id } = actingFor({ rows: setup, actor }, query.practitionerId);
     const reader = this.readers.open(caller);
     const where = matchDays(id, query);
-    const found = groupRows(await reader.load([{ table: 'appointments', where }]));
+    const found = groupRows(
+      await reader.load([{ table: 'appointments', where }], { prepared: true }),
+    );
     if (query.from < firstLoadedDay(this.clock())) {
       const inAnyZone = widen(spanOfDays(query, 'UTC'), DAY_MS);
       found.slotOverrides = await reader.settle((rows) =>

@@ -23,8 +23,11 @@ export class ClientDirectory {
   constructor(private readonly database: Database) {}
 
   async idOfKey({ businessId, transaction }: Write, key: string): Promise<Id | undefined> {
-    const where = { businessId, key };
-    return (await this.database.models.clientKeys.findOne({ where, transaction }))?.clientId;
+    const [clientKey] = await this.database.queryPrepared<{ clientId: Id }>(
+      sql`SELECT "clientId" FROM "clientKeys" WHERE "businessId" = ${businessId} AND key = ${key}`,
+      transaction,
+    );
+    return clientKey?.clientId;
   }
 
   /** Ties a new key to the same person if they are known, or to an id that the write must add. */
@@ -60,7 +63,9 @@ export class ClientDirectory {
     { phone, email }: Omit<Contact, 'name'>,
   ): Promise<Client[]> {
     const where = sql`email = ${email} OR phone_ending(phone) = phone_ending(${phone || null})`;
-    const { clients = [] } = groupRows(await reader.load([{ table: 'clients', where }]));
+    const { clients = [] } = groupRows(
+      await reader.load([{ table: 'clients', where }], { prepared: true }),
+    );
     return clients.sort((a, b) => a.createdAt.localeCompare(b.createdAt));
   }
 }

@@ -2,6 +2,7 @@ import {
   RowStore,
   contains,
   joinSpans,
+  spanOfDays,
   type Changes,
   type Id,
   type LinkField,
@@ -14,7 +15,8 @@ import {
 } from '@hourwell/core';
 import type { StoredTable } from '../database/row-models';
 import { matchIds, matchSpan } from './conditions';
-import type { RowSource, Selection } from './row-source';
+import { createPrefetch, type Prefetch } from './prefetch';
+import type { RowSource, SelectOptions, Selection } from './row-source';
 import { isSetupTable } from './setups.service';
 
 interface IdQuestion {
@@ -55,6 +57,10 @@ export class LoadingReader {
       this.askForSpan(table, practitionerId, span);
       return this.loaded.during(table, practitionerId, span);
     },
+    getLeaves: (practitionerId, days) => {
+      this.askForSpan('leaves', practitionerId, spanOfDays(days, 'UTC'));
+      return this.loaded.getLeaves(practitionerId, days);
+    },
   };
 
   constructor(
@@ -71,13 +77,13 @@ export class LoadingReader {
       } catch (error) {
         if (!this.hasOpenQuestions()) throw error;
       }
-      await this.load(this.takeOpenQuestions());
+      await this.loadOpenQuestions();
     }
   }
 
   /** Reads rows by conditions that a rule could not ask, and keeps them at hand. */
-  async load(selections: Selection[]): Promise<TableRow[]> {
-    const found = await this.source.select(selections);
+  async load(selections: Selection[], options?: SelectOptions): Promise<TableRow[]> {
+    const found = await this.source.select(selections, options);
     for (const { table, row } of found) this.loaded.put(table, row);
     return found;
   }
@@ -105,7 +111,7 @@ export class LoadingReader {
     this.openIds.set(column, question);
   }
 
-  private askForSpan(table: TimedTable, practitionerId: Id, { start, end }: Span): void {
+  private askForSpan(table: TimedTable | 'leaves', practitionerId: Id, { start, end }: Span): void {
     // Joining drops an empty span, which would then be asked for without end.
     const span = { start, end: Math.max(end, start + 1) };
     const diary = table + practitionerId;
@@ -120,16 +126,26 @@ export class LoadingReader {
     return this.openIds.size > 0 || this.openSpans.size > 0;
   }
 
-  private takeOpenQuestions(): Selection[] {
-    const byId = Array.from(this.openIds.values(), ({ table, field, ids }) => ({
+  private async loadOpenQuestions(): Promise<void> {
+    const idQuestions = Array.from(this.openIds.values());
+    const byId = idQuestions.map(({ table, field, ids }) => ({
       table,
       where: matchIds(field, ids),
     }));
     const bySpan = Array.from(this.openSpans.values()).flatMap(({ table, practitionerId, spans }) =>
       spans.map((span) => ({ table, where: matchSpan(table, practitionerId, span) })),
     );
+    const prefetches = idQuestions
+      .filter(({ field }) => field === 'id')
+      .flatMap(({ table, ids }) => createPrefetch(table, ids) ?? []);
     this.openIds.clear();
     this.openSpans.clear();
-    return [...byId, ...bySpan];
+    await this.load([...byId, ...bySpan, ...prefetches], { prepared: true });
+    for (const prefetch of prefetches) this.markAsLoaded(prefetch);
+  }
+
+  private markAsLoaded({ sourceTable, sourceId, sourceField, table, field }: Prefetch): void {
+    const sourceRow = this.loaded.get(sourceTable, sourceId) as Record<string, Id> | undefined;
+    if (sourceRow) this.askedIds.add(`${table}.${field}${sourceRow[sourceField]}`);
   }
 }

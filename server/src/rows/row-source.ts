@@ -12,11 +12,21 @@ export interface Selection {
   limit?: number;
 }
 
+export interface SelectOptions {
+  /** Runs the statement through `Database.queryPrepared`. */
+  prepared?: boolean;
+}
+
 export function ofBusiness(table: StoredTable, businessId: Id): Sql {
   return sql`${raw(businessColumnOf(table))} = ${businessId}`;
 }
 
 type StoredRow = Record<string, unknown>;
+
+interface RowList {
+  table: StoredTable;
+  rows: StoredRow[] | null;
+}
 
 const NAMING_THEIR_BUSINESS: StoredTable[] = ['branches', 'services', 'practitioners', 'clients'];
 
@@ -58,16 +68,15 @@ export class RowSource {
   ) {}
 
   /** Answers all the selections with one statement. */
-  async select(selections: Selection[]): Promise<TableRow[]> {
+  async select(selections: Selection[], { prepared }: SelectOptions = {}): Promise<TableRow[]> {
     if (selections.length === 0) return [];
     const statement = join(
       selections.map((selection) => this.buildQuery(selection)),
       ' UNION ALL ',
     );
-    const lists = await this.database.queryPrepared<{
-      table: StoredTable;
-      rows: StoredRow[] | null;
-    }>(statement, this.transaction);
+    const lists = prepared
+      ? await this.database.queryPrepared<RowList>(statement, this.transaction)
+      : await this.database.query<RowList>(statement, this.transaction);
     return lists.flatMap(({ table, rows }) => (rows ?? []).map((row) => decodeRow(table, row)));
   }
 

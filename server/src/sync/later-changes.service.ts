@@ -109,6 +109,7 @@ export class LaterChanges {
         table,
         where: sql`${ofBusiness(table, businessId)} AND ${inPage}`,
       })),
+      { prepared: true },
     );
     const tombstones = await this.database.queryPrepared<Tombstone>(
       sql`SELECT "table", "row", version::float8 FROM tombstones
