@@ -11,7 +11,7 @@ import {
   findPrivateValues,
   privateTexts,
 } from './support/private-practice';
-import { callRoute, recordRegisteredRoutes } from './support/routes';
+import { callRoute, getReplySchema, recordRegisteredRoutes } from './support/routes';
 import { eventually, serveForTests } from './support/server';
 
 const registeredRoutes = recordRegisteredRoutes();
@@ -20,6 +20,7 @@ const server = serveForTests();
 
 let practice;
 let callers;
+let openApiDocument;
 
 async function addManager(key, branch) {
   const email = `${key}@${practice.file.key}.test`;
@@ -50,6 +51,7 @@ beforeAll(async () => {
     otherPlatform: otherClinic.platform,
   };
   await practice.change(({ practitioners }) => (practitioners.at(-1).active = false));
+  openApiDocument = await callers.anonymous.read('/openapi.json');
 });
 
 /** Returns every row of every table except the throttle's, as text. */
@@ -144,6 +146,16 @@ describe.each(accessTable.map((entry) => [entry.route, entry]))('%s', (route, en
       expect(findPrivateValues(searchedBody), name).toEqual([]);
     }
   });
+
+  // The document does not describe its own route.
+  if (route !== 'GET /openapi.json') {
+    test('replies as the OpenAPI document describes', () => {
+      for (const [name, { status, body }] of Object.entries(replies)) {
+        const schema = getReplySchema(openApiDocument, route, status);
+        expect(schema.safeParse(body).error, name).toBeUndefined();
+      }
+    });
+  }
 
   test('changes no row without authorization', () => {
     expect(unauthorizedChanges).toEqual([]);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { subscribe } from 'node:diagnostics_channel';
+import { z } from 'zod';
 
 /** Returns a set that fills with `GET /v1/clients` and so on as this file's servers start. */
 export function recordRegisteredRoutes() {
@@ -34,4 +35,15 @@ export function callRoute(caller, route, input) {
     .filter(([, value]) => value !== undefined)
     .flatMap(([name, value]) => [value].flat().map((item) => `${name}=${encodeUrlValue(item)}`));
   return caller.request(method, `${path}?${parameters.join('&')}`);
+}
+
+/** Returns, as a zod schema, the reply that an OpenAPI `document` states for `route` and `status`. */
+export function getReplySchema(document, route, status) {
+  const [method, path] = route.replace(/:(\w+)/g, '{$1}').split(' ');
+  const { responses } = document.paths[`/v1${path}`][method.toLowerCase()];
+  const { schema } = responses[status === 200 ? 200 : '4XX'].content['application/json'];
+  // zod resolves references only under `definitions`.
+  const json = JSON.stringify({ ...schema, definitions: document.components.schemas });
+  const standalone = JSON.parse(json.replaceAll('#/components/schemas/', '#/definitions/'));
+  return z.fromJSONSchema(standalone, { defaultTarget: 'openapi-3.0' });
 }
