@@ -87,9 +87,10 @@ describe('a code', () => {
     expect(await tryCode(email, code)).toBe(verdict);
   });
 
-  test('can be asked for five times in a quarter of an hour', async () => {
+  test('can be asked for five times in 15 minutes, across servers', async () => {
     const { email } = (await makeClinic(server)).maya;
-    const replies = await times(6, () => visitor.post('/auth/codes', { email }));
+    const callers = [visitor, makeCaller(await server.another())];
+    const replies = await times(6, (index) => callers[index % 2].post('/auth/codes', { email }));
     expect(replies.map(verdictOf).sort()).toEqual([...Array(5).fill('200'), '429 tooFast']);
   });
 });
