@@ -24,6 +24,7 @@ export class Refusals {
     const queued = this.ledger.queue.find(({ command }) => command.key === key);
     if (!queued) return;
     this.ledger.replace([{ ...queued, refusal, asked: false }]);
+    if (this.isUndoneBooking(queued)) return this.discard(key);
 
     // If the user has moved the appointment on since, they have already chosen its new time.
     const placement = timeConflicts.includes(refusal.code) && placementOf(queued.command);
@@ -94,6 +95,15 @@ export class Refusals {
   askAgain(key: string): void {
     const failed = this.failed(key);
     if (failed) this.ledger.replace([{ ...failed, asked: false }]);
+  }
+
+  private isUndoneBooking({ command }: Queued): boolean {
+    return (
+      command.type === 'book' &&
+      this.waitingFor(command.key).some(
+        ({ command: next }) => next.type === 'undoBooking' && next.input.id === command.input.id,
+      )
+    );
   }
 
   private failed(key: string): Queued | undefined {

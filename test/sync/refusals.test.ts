@@ -200,3 +200,14 @@ test('a payment points to its invoice if a colleague took it, and to the busines
   await phone.sync();
   expect(remedyOf(phone)).toEqual({ kind: 'askBusiness' });
 });
+
+test('a refused booking that was undone offline leaves the queue without a prompt', async () => {
+  const { practice, phone } = await offlinePhone();
+  const [{ id }] = phone.issue('book', practice.booking('2027-01-11 10:00')).appointments;
+  phone.issue('undoBooking', { id });
+  practice.request('2027-01-11 10:00');
+  await phone.setOnline(true);
+
+  expect(phone.queue).toEqual([]);
+  expect(phone.view.unplaced).toEqual([]);
+});
