@@ -1,11 +1,4 @@
-import {
-  money,
-  weekStateOf,
-  type Day,
-  type Money,
-  type Report,
-  type WeekState,
-} from '@hourwell/core';
+import { money, weekStateOf, type Money, type Report, type WeekState } from '@hourwell/core';
 import { rounded, type Point } from './pieGeometry';
 
 /** The edges of the plot itself. Labels lie outside it. */
@@ -20,12 +13,6 @@ export interface WeekPoint extends Point {
   state: WeekState;
   /** False where dots would touch, so that only the line is drawn. */
   dotted: boolean;
-}
-
-export interface DayLabel {
-  /** The label's middle. */
-  x: number;
-  day: Day;
 }
 
 export interface LineGeometry {
@@ -45,10 +32,6 @@ const DOT_ROOM = 12;
 const BOLDEST_LINE = 2.5;
 const LONE_DASH = 18;
 
-/** How far a day label may reach past either side of the plot. */
-export const LABEL_OVERHANG = 16;
-const LABEL_GAP = 8;
-
 /** Round values from 0 to the highest week or just above, in steps of 1, 2 or 5 times a power of ten. */
 export function axisAmounts({ byWeek, previousByWeek }: Omit<Weeks, 'today'>): Money[] {
   const highest = Math.max(ONE_UNIT, ...[...byWeek, ...previousByWeek].map(({ amount }) => amount));
@@ -59,7 +42,7 @@ export function axisAmounts({ byWeek, previousByWeek }: Omit<Weeks, 'today'>): M
   }
 }
 
-function xOfWeek(week: number, weeks: number, { left, right }: Plot): number {
+export function getWeekX(week: number, weeks: number, { left, right }: Plot): number {
   return rounded(left + (right - left) * (weeks > 1 ? week / (weeks - 1) : 0.5));
 }
 
@@ -79,7 +62,7 @@ export function lineGeometry(report: Weeks, plot: Plot): LineGeometry {
   const yOf = (amount: Money): number =>
     rounded(plot.bottom - ((plot.bottom - plot.top) * amount) / ceiling);
   const pointOf = ({ amount }: { amount: Money }, week: number): Point => ({
-    x: xOfWeek(week, byWeek.length, plot),
+    x: getWeekX(week, byWeek.length, plot),
     y: yOf(amount),
   });
 
@@ -110,18 +93,4 @@ export function lineGeometry(report: Weeks, plot: Plot): LineGeometry {
     previousLine: pathThrough(before.length === 1 ? before.flatMap(dashOf) : before),
     gridLines: amounts.map((amount) => ({ amount, y: yOf(amount) })),
   };
-}
-
-/** Labels, each `room` wide, for every week, or every second, or as many as fit under the plot. */
-export function dayLabels(weeks: Weeks['byWeek'], plot: Plot, room: number): DayLabel[] {
-  const all = weeks.map(({ from }, week) => {
-    const x = xOfWeek(week, weeks.length, plot);
-    const inset = room / 2 - LABEL_OVERHANG;
-    return { day: from, x: Math.max(plot.left + inset, Math.min(plot.right - inset, x)) };
-  });
-  for (let every = 1; ; every++) {
-    const labels = all.filter((_, week) => week % every === 0);
-    if (labels.every(({ x }, n) => x + room + LABEL_GAP <= (labels[n + 1]?.x ?? Infinity)))
-      return labels;
-  }
 }
