@@ -1,18 +1,23 @@
 import { MINUTE_MS, type Notification } from '@hourwell/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { formatRelative, formatRoughly } from '@/lib/formatTimes';
 import { spoken } from '@/lib/phrases';
 import { isUnread } from '@/notifications/inbox';
 import { appointmentOf, payloadOf } from '@/notifications/wording';
 import { useRows } from '@/stores/useRows';
-import { corner, paletteStyles, space } from '@/theme';
+import { corner, paletteStyles, space, usePalette } from '@/theme';
 import { AppText } from '../AppText';
-import { ListRow } from '../ListRow';
+import { Icon } from '../Icon';
+import { rowStyles } from '../ListRow';
+import { Touchable } from '../Touchable';
 import { kindIcons } from './kindIcons';
 import { useMarkRead } from './useMarkRead';
 import { useOpenSubject } from './useOpenSubject';
+
+/** A title wraps down to this width, at a font scale of 1. Then the age moves below it. */
+const MIN_TITLE_WIDTH = 100;
 
 export function NotificationRow({
   notification,
@@ -23,6 +28,7 @@ export function NotificationRow({
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const markRead = useMarkRead();
   const openSubject = useOpenSubject();
   const { payload, unread, clientName } = useRows((rows) => {
@@ -36,32 +42,59 @@ export function NotificationRow({
   const { title, body } = payload;
   const ageMs = Math.max(now - Date.parse(notification.createdAt), 0);
   const relativeTime = formatRelative(now - ageMs, now);
+  const iconColors = usePalette().tone[unread ? 'info' : 'neutral'];
 
   return (
-    <ListRow
-      icon={kindIcons[notification.kind]}
-      tile={unread ? 'info' : 'neutral'}
-      title={title}
-      detail={clientName ? `${clientName}\n${body}` : body}
+    <Touchable
       label={spoken(unread && t('notifications.unread'), title, clientName, body, relativeTime)}
-      chevron={false}
-      trailing={
-        <View style={styles.age}>
-          <AppText kind="caption" tone={unread ? 'accent' : 'faint'} maxFontSizeMultiplier={1.3}>
-            {ageMs < MINUTE_MS ? relativeTime : formatRoughly(ageMs)}
-          </AppText>
-          {unread && <View style={styles.dot} />}
-        </View>
-      }
+      feedback="tint"
+      style={[rowStyles.row, styles.row]}
       onPress={() => {
         markRead([notification.id]);
         openSubject(payload);
       }}
-    />
+    >
+      <View style={[rowStyles.tile, { backgroundColor: iconColors.fill }]}>
+        <Icon name={kindIcons[notification.kind]} color={iconColors.text} />
+        {unread && <View style={styles.unreadDot} />}
+      </View>
+      <View style={styles.content}>
+        <View style={styles.header}>
+          <AppText
+            kind={unread ? 'strong' : 'body'}
+            style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+          >
+            {title}
+          </AppText>
+          <AppText kind="caption" tone={unread ? 'accent' : 'faint'}>
+            {ageMs < MINUTE_MS ? relativeTime : formatRoughly(ageMs)}
+          </AppText>
+        </View>
+        {clientName ? <AppText kind="caption">{clientName}</AppText> : null}
+        {body ? (
+          <AppText kind="caption" tone="soft">
+            {body}
+          </AppText>
+        ) : null}
+      </View>
+    </Touchable>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
-  age: { alignSelf: 'flex-start', alignItems: 'flex-end', gap: space.sm, paddingTop: 2 },
-  dot: { width: 10, height: 10, borderRadius: corner.pill, backgroundColor: palette.accent },
+  row: { alignItems: 'flex-start' },
+  content: { flex: 1, gap: 2 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  unreadDot: {
+    position: 'absolute',
+    top: -4,
+    right: -4,
+    width: 14,
+    height: 14,
+    borderWidth: 2,
+    borderColor: palette.card,
+    borderRadius: corner.pill,
+    backgroundColor: palette.accent,
+  },
 }));

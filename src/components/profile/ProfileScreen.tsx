@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dotted, spoken } from '@/lib/phrases';
 import { useBusiness, useMe, useRows } from '@/stores/useRows';
+import { TOUCH_TARGET } from '@/theme';
 import { useSignOut } from '../auth/useSignOut';
 import { Avatar } from '../Avatar';
 import { Cluster } from '../Cluster';
@@ -31,7 +32,7 @@ export function ProfileScreen(): ReactNode {
     <Page
       title={me.name}
       subtitle={dotted(t(`profile.roles.${me.role}`), business.name)}
-      titleActions={<Avatar name={me.name} size={56} />}
+      titleActions={<Avatar name={me.name} size={TOUCH_TARGET} />}
     >
       <Cluster role="group" aria-label={t('profile.branches')}>
         {branches.map(({ id, name }) => (
