@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -24,6 +24,13 @@ export function Pager({ page, onTurn, renderPage }: PagerProps): ReactNode {
   const { gesture, pull, swiping } = useSideSwipe(width, onTurn);
   const position = useSharedValue(page);
 
+  // The adjacent pages are off screen, so they mount and update after the frame that answers a tap.
+  const deferredPage = useDeferredValue(width > 0 ? page : null);
+  const deferredRenderPage = useDeferredValue(renderPage);
+  const pageNumbers = [page - 1, page, page + 1].filter(
+    (number) => number === page || (deferredPage !== null && Math.abs(number - deferredPage) <= 1),
+  );
+
   useEffect(() => {
     position.set(Math.max(page - 1, Math.min(position.get(), page + 1)));
     position.set(withTiming(page, timing.travel));
@@ -33,14 +40,18 @@ export function Pager({ page, onTurn, renderPage }: PagerProps): ReactNode {
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         collapsable={false}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        // A hidden pager has width 0. Keeping the last width keeps its adjacent pages mounted.
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
         style={styles.window}
       >
         <PressLockContext value={swiping}>
-          {(width > 0 ? [page - 1, page, page + 1] : [page]).map((number) => (
-            <Sliding key={number} current={number === page} {...{ number, width, position, pull }}>
-              {renderPage(number, number === page)}
-            </Sliding>
+          {pageNumbers.map((number) => (
+            <Sliding
+              key={number}
+              current={number === page}
+              renderPage={number === page ? renderPage : deferredRenderPage}
+              {...{ number, width, position, pull }}
+            />
           ))}
         </PressLockContext>
       </View>
@@ -48,22 +59,21 @@ export function Pager({ page, onTurn, renderPage }: PagerProps): ReactNode {
   );
 }
 
-interface SlidingProps {
+interface SlidingProps extends Pick<PagerProps, 'renderPage'> {
   number: number;
   current: boolean;
   width: number;
   position: SharedValue<number>;
   pull: SharedValue<number>;
-  children: ReactNode;
 }
 
-function Sliding({ number, current, width, position, pull, children }: SlidingProps): ReactNode {
+function Sliding({ number, current, width, position, pull, renderPage }: SlidingProps): ReactNode {
   const slid = useAnimatedStyle(() => ({
     transform: [{ translateX: (number - position.get()) * width + pull.get() }],
   }));
   return (
     <Animated.View aria-hidden={!current} style={[!current && styles.beside, slid]}>
-      {children}
+      {renderPage(number, current)}
     </Animated.View>
   );
 }
