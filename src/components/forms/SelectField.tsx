@@ -107,6 +107,8 @@ export function SelectField<Value extends OptionValue>({
           flatListProps={{
             role: 'radiogroup',
             accessibilityLabel: look.label,
+            // The default of 21 viewports mounts over a hundred of a large clinic's clients.
+            windowSize: 3,
             ListFooterComponent: search?.footnote ? (
               <AppText kind="caption" tone="soft" centered style={styles.footnote}>
                 {search.footnote}
