@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { TextInput } from 'react-native';
 import { createHttpBackend } from '@/services/httpBackend';
 import type { Services } from '@/services/services';
@@ -12,11 +12,18 @@ import { localPushChannel } from './localPushChannel';
 import { clock } from './phoneStore';
 import { biometrics, connectivity, launcher, screenReader, secrets } from './standIns';
 
+async function openDatabase(): Promise<SQLiteDatabase> {
+  const database = await openDatabaseAsync('hourwell.db');
+  // A browser's file system has a high cost per call, so fewer and larger pages load faster.
+  await database.execAsync('PRAGMA page_size = 65536');
+  return database;
+}
+
 export const browserServices: Services = {
   backend: createHttpBackend(window.location.origin),
   clock,
   newId: randomUUID,
-  openDatabase: () => openDatabaseAsync('hourwell.db'),
+  openDatabase,
   secrets,
   preferences,
   connectivity,
