@@ -1,40 +1,61 @@
-import { execSync } from 'node:child_process';
-import { readFileSync, readdirSync } from 'node:fs';
+import { spawnSync } from 'node:child_process';
+import { readFileSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { faultsIn } from './bundleFaults';
+import { findBundleViolations } from './bundleViolations';
 
-const OUTPUT = '.cache/bundle';
-const platforms = ['ios', 'android'];
+const OUTPUT_DIRECTORY = '.cache/bundle';
 
-function filesIn(folder: string, name: RegExp): string[] {
-  return readdirSync(folder, { recursive: true, encoding: 'utf8' })
-    .filter((file) => name.test(file))
-    .map((file) => readFileSync(path.join(folder, file), 'utf8'));
+interface ExportMetadata {
+  fileMetadata: Record<'ios' | 'android', { bundle: string; assets: { path: string }[] }>;
+}
+
+function readOutputJson<Content>(file: string): Content {
+  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, file), 'utf8')) as Content;
+}
+
+function formatTotalSize(files: string[]): string {
+  const byteCount = files
+    .map((file) => statSync(path.join(OUTPUT_DIRECTORY, file)).size)
+    .reduce((total, size) => total + size, 0);
+  return `${(byteCount / 1e6).toFixed(1)} MB`;
 }
 
 // Hermes ships no compiler for Linux on Arm.
-const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
+const bytecodeFlag =
+  process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
 
-execSync(`expo export --source-maps --output-dir ${OUTPUT} ${bytecode}`, {
-  stdio: 'inherit',
-  env: {
-    ...process.env,
-    // These bundles are only inspected, so they get an address that leads nowhere.
-    EXPO_PUBLIC_API_URL: 'https://hourwell.invalid',
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
+const { status } = spawnSync(
+  `expo export --source-maps --output-dir ${OUTPUT_DIRECTORY} ${bytecodeFlag}`,
+  {
+    shell: true,
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      // These bundles are only inspected, so their server address never resolves.
+      EXPO_PUBLIC_API_URL: 'https://hourwell.invalid',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
   },
-});
+);
+if (status !== 0) process.exit(1);
 
-const appSource = filesIn('src', /\.tsx?$/).join('\n');
+const appSource = readdirSync('src', { recursive: true, encoding: 'utf8' })
+  .filter((file) => /\.tsx?$/.test(file))
+  .map((file) => readFileSync(path.join('src', file), 'utf8'))
+  .join('\n');
+const { fileMetadata } = readOutputJson<ExportMetadata>('metadata.json');
 
-for (const platform of platforms) {
-  const modules = filesIn(path.join(OUTPUT, '_expo/static/js', platform), /\.map$/).flatMap(
-    (map) => (JSON.parse(map) as { sources: string[] }).sources,
-  );
-  const faults = faultsIn(modules, appSource);
+for (const platform of ['ios', 'android'] as const) {
+  const { bundle, assets } = fileMetadata[platform];
+  const { sources } = readOutputJson<{ sources: string[] }>(`${bundle}.map`);
+  const codeSize = formatTotalSize([bundle]);
+  const assetSize = formatTotalSize(assets.map((asset) => asset.path));
   console.log(
-    [`${platform}: ${modules.length} modules, ${faults.length} faults`, ...faults].join('\n  '),
+    `${platform}: ${sources.length} modules, ${codeSize} of code, ${assetSize} of assets`,
   );
-  if (faults.length > 0) process.exitCode = 1;
+  for (const violation of findBundleViolations(sources, appSource)) {
+    console.error(`  ${violation}`);
+    process.exitCode = 1;
+  }
 }
