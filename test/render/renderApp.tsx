@@ -2,6 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 import { AppRoot } from '@/AppRoot';
+import { MemoryDatabase } from '../fake';
 
 /** Fonts, the stored session, the route and the screen's own reads each wait for the one before. */
 const STARTUP_STAGE_COUNT = 6;
@@ -30,4 +31,6 @@ export async function renderApp(path, services) {
   }
 }
 
+// SQLite's WebAssembly compiles in real time, which fake timers would not wait for.
+beforeAll(() => new MemoryDatabase().open());
 afterEach(() => jest.useRealTimers());
