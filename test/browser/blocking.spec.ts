@@ -95,6 +95,21 @@ test('a selection scrolls the grid at both edges', async ({ clinic, open }) => {
   await expect(phone.text('00:00–14:30 · 14 h 30')).toBeInViewport();
 });
 
+test('a long press on a day of the week strip selects that whole day', async ({ clinic, open }) => {
+  const phone = await open(clinic.me);
+  await phone.hold(radio(phone, /^Friday 8 January/));
+  await phone.tap('Block the whole day');
+  await expect.poll(() => stored(clinic)).toEqual(['01-08 00:00–00:00']);
+});
+
+test('a long press on a day of the month selects that whole day', async ({ clinic, open }) => {
+  const phone = await open(clinic.me);
+  await phone.tap(radio(phone, 'Month'));
+  await phone.hold(phone.button(/^Tuesday 12 January/));
+  await phone.tap('Block the whole day');
+  await expect.poll(() => stored(clinic)).toEqual(['01-12 00:00–00:00']);
+});
+
 test('a tap outside working hours says so, and opens the time until it is closed again', async ({
   clinic,
   open,
@@ -130,6 +145,7 @@ test('freeing the middle of a block splits it, and a block is resized, offline t
 
   await phone.tap(/^Blocked, Lunch, 13:00–15:00/);
   await expect(phone.button('Edit')).toBeInViewport();
+  await phone.expectAccessible();
   await dragHandle(phone, 'End', -2);
   await phone.tap('Resize to 13:00–14:00');
   await expect(phone.button('14:00, Free')).toBeVisible();

@@ -1,6 +1,7 @@
 import { contains, spanOf, type Day, type Intent } from '@hourwell/core';
 import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { describeDays, describeDraft, describeSpan } from '@/agenda/draftWording';
 import { sheetIsUp, type GridStore } from '@/agenda/gridStore';
@@ -53,7 +54,12 @@ export function DraftFooter({ store, draft, reading, days }: DraftFooterProps): 
       />
       <Cluster>
         {editable && !resizable && (
-          <Button kind="secondary" label={t('common.edit')} onPress={() => void edit(editable)} />
+          <Button
+            kind="secondary"
+            label={t('common.edit')}
+            onPress={() => void edit(editable)}
+            style={styles.editButton}
+          />
         )}
         {resizable && (
           <Button
@@ -73,3 +79,6 @@ export function DraftFooter({ store, draft, reading, days }: DraftFooterProps): 
     </>
   );
 }
+
+// `grow` would take half of the row, and wrap the main button on a 320 dp screen.
+const styles = StyleSheet.create({ editButton: { flexGrow: 1 } });

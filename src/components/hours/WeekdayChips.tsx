@@ -7,6 +7,8 @@ import { FieldFrame } from '../forms/FieldFrame';
 
 const CELL_PADDING = 1;
 const MIN_CELL_WIDTH = TOUCH_TARGET + 2 * CELL_PADDING;
+/** A short weekday name with its padding, at font scale 1. */
+const LABEL_WIDTH = 42;
 
 interface WeekdayChipsProps {
   label: string;
@@ -15,10 +17,11 @@ interface WeekdayChipsProps {
   onChange: (weekdays: number[]) => void;
 }
 
-/** A multiple choice of weekdays, in rows of equal length where one row does not fit. */
+/** A multiple choice of weekdays, in a grid that adds rows when one does not fit. */
 export function WeekdayChips({ label, weekdays, value, onChange }: WeekdayChipsProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const maxColumns = Math.floor((width - 2 * space.lg) / (MIN_CELL_WIDTH * Math.max(1, fontScale)));
+  const cellWidth = Math.max(MIN_CELL_WIDTH, LABEL_WIDTH * fontScale);
+  const maxColumns = Math.floor((width - 2 * space.lg) / cellWidth);
   const rowCount = Math.ceil(weekdays.length / Math.max(2, maxColumns));
   const columnCount = Math.ceil(weekdays.length / rowCount);
   const rows = Array.from({ length: rowCount }, (_, index) =>

@@ -7,7 +7,7 @@ export const hours = {
     title: 'When do you work at {{branch}}?',
     titleForColleague: 'When does {{name}} work at {{branch}}?',
     text: 'Sessions can be booked within these hours. Start from a usual week, or set each day below.',
-    and: ' and ',
+    and: '\nand ',
     week: 'Mon–Fri {{hours}}',
   },
   day: {
