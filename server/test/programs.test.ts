@@ -7,7 +7,7 @@ import { afterAll, describe, expect, inject, onTestFinished, test, vi } from 'vi
 import { makeCaller, verdictOf } from './support/caller';
 import { PASSWORD, businessFile, makeClinic, signIn } from './support/clinic';
 import { createDatabase } from './support/database';
-import { eventually, serveForTests } from './support/server';
+import { serveForTests } from './support/server';
 import { ServerProcess } from './support/server-process';
 import { startSmtpServer } from './support/smtp-server';
 
