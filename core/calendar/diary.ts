@@ -58,10 +58,11 @@ export function readTaken(rows: RowReader, practitionerId: Id, span: Span): Take
     .filter(({ status }) => holdsTime(status) || status === 'completed');
   return [...sessions, ...rows.during('busy', practitionerId, span)]
     .map((row) => ({
-      ...spanOf(row),
       id: row.id,
       branchId: row.branchId,
       completed: 'status' in row && row.status === 'completed',
+      // Spread last: V8 is several times slower at adding fields after a spread.
+      ...spanOf(row),
     }))
     .sort((a, b) => a.start - b.start);
 }
@@ -80,7 +81,7 @@ export function readOpenTime(
   const ofKind = (kind: OverrideKind): Spanning<SlotOverride>[] =>
     overrides
       .filter((row) => row.kind === kind)
-      .map((row) => ({ ...spanOf(row), row }))
+      .map((row) => ({ row, ...spanOf(row) }))
       .sort((a, b) => a.start - b.start);
 
   const weeklyHours = rows.where('workingHours', 'practitionerId', practitionerId).filter(isHere);
@@ -90,7 +91,7 @@ export function readOpenTime(
   const leaves = rows
     .getLeaves(practitionerId, days)
     .filter(isHere)
-    .map((row) => ({ ...spanOfDays(row, zone), row }));
+    .map((row) => ({ row, ...spanOfDays(row, zone) }));
 
   return {
     zone,

@@ -4,9 +4,9 @@ import type { RowReader } from '../rows/reader';
 import type { Business, Placed } from '../rows/tables';
 import { DAY_MINUTES, SLOT_MINUTES } from '../time/clock';
 import { MINUTE_MS, addDays, daysBetween, eachDay, includesDay, type Day } from '../time/days';
-import { spanOf, type Span, type Timed } from '../time/spans';
-import { dayAt, minuteAt, timeAt } from '../time/zones';
-import { readDiary, type Desk } from './diary';
+import { spanOf, widen, type Span, type Timed } from '../time/spans';
+import { dayAt, minuteAt, spanOfDay, timeAt } from '../time/zones';
+import { readOpenTime, readTaken, type Desk } from './diary';
 import { bookingWindow, closeNeighbours, holderOf, isOpen } from './obstacles';
 
 /** A session that is looking for a time. */
@@ -42,7 +42,10 @@ export function freeTimesOn(rows: RowReader, search: TimeSearch, day: Day): Free
   const { branch, durationMin, bufferMinutes, now, movingId } = search;
   if (!includesDay(bookingWindow(now, branch.timezone), day)) return [];
   // A late session may run past midnight.
-  const diary = readDiary(rows, search, { from: day, to: addDays(day, 1) });
+  const openTime = readOpenTime(rows, search, { from: day, to: addDays(day, 1) });
+  const reachMs = (durationMin + bufferMinutes) * MINUTE_MS;
+  const reach = widen(spanOfDay(day, branch.timezone), reachMs);
+  const diary = { taken: readTaken(rows, search.practitionerId, reach), ...openTime };
   if (diary.open.length === 0) return [];
   const times: FreeTime[] = [];
   for (let minute = 0; minute < DAY_MINUTES; minute += SLOT_MINUTES) {
@@ -51,7 +54,7 @@ export function freeTimesOn(rows: RowReader, search: TimeSearch, day: Day): Free
     const span = { start, end: start + durationMin * MINUTE_MS };
     if (!isOpen(diary, span) || holderOf(diary, span, movingId)) continue;
     const tight = closeNeighbours(diary, span, bufferMinutes, movingId).length > 0;
-    times.push({ ...span, day, minute, tight });
+    times.push({ start, end: span.end, day, minute, tight });
   }
   return times;
 }

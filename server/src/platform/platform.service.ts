@@ -49,7 +49,7 @@ export class PlatformService {
 
   availability(caller: BusinessCaller, query: AvailabilityQuery): Promise<AvailabilityReply> {
     const occasion = { business: businessOf(caller.setup), now: this.clock() };
-    return this.readers.open(caller).settle((rows) => availabilityOf({ ...occasion, rows }, query));
+    return this.readers.open(caller).settle((rows) => availabilityOf({ rows, ...occasion }, query));
   }
 
   request({ businessId }: BusinessCaller, request: PlatformRequest): Promise<Changes> {
