@@ -141,6 +141,41 @@ test('the last figures stay while new ones come, and offline they show with thei
   await expect(phone.text(/^Offline/)).toHaveCount(0);
 });
 
+test('the period steps by its kind, and selecting the kind again returns to today', async ({
+  clinic,
+  open,
+}) => {
+  const phone = await open(clinic.me, '/reports');
+  const expectPeriod = (name) => expect(phone.button(`${name}. Choose other days`)).toBeVisible();
+  for (const [kind, currentPeriod, previousPeriod] of [
+    ['Week', '4–10 Jan 2027', '28 Dec 2026 – 3 Jan 2027'],
+    ['Quarter', 'Q1 2027', 'Q4 2026'],
+    ['Year', '2027', '2026'],
+  ]) {
+    await choose(phone, kind);
+    await phone.tap('Previous period');
+    await expectPeriod(previousPeriod);
+    await choose(phone, kind);
+    await expectPeriod(currentPeriod);
+  }
+});
+
+test('a report that fails to load can be retried', async ({ clinic, open }) => {
+  const phone = await open(clinic.me, '/reports');
+  await expect(phone.button(/^Earned, €0,/)).toBeVisible();
+  await phone.page.route('**/v1/reports?*', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal', message: 'Internal server error' } }),
+  );
+  await phone.tap('Previous period');
+  await expect(phone.text('This could not be loaded')).toBeVisible();
+
+  await phone.page.unroute('**/v1/reports?*');
+  await phone.tap('Try again');
+  await expect(phone.text('Owed on 31 Dec 2026')).toBeVisible();
+  await choose(phone, 'Billed');
+  await expect(card(phone, 'Revenue by week')).toContainText('Nothing was billed');
+});
+
 test('the report is shared as a PDF with its charts, and its rows as a CSV that adds up', async ({
   clinic,
   open,

@@ -12,7 +12,14 @@ export function useReport(filter: ReportFilter, basis: Basis): ReportRead {
   const earned = useServerRead<Report>('/reports', { ...filter, basis: 'earned' });
   const billed = useServerRead<Report>('/reports', { ...filter, basis: 'billed' });
   const read = basis === 'earned' ? earned : billed;
-  const [last, setLast] = useState(read.body);
-  if (read.body && read.body !== last) setLast(read.body);
-  return { ...read, outgoing: !read.body && read.status === 'loading' ? last : undefined };
+  const [lastReport, setLastReport] = useState(read.body);
+  if (read.body && read.body !== lastReport) setLastReport(read.body);
+  return {
+    ...read,
+    outgoing: !read.body && read.status === 'loading' ? lastReport : undefined,
+    reload() {
+      earned.reload();
+      billed.reload();
+    },
+  };
 }
