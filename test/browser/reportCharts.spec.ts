@@ -75,6 +75,8 @@ test('the drawn pie, bars and line match their numbers, and each leads to its ro
   await phone.touch(dot(0));
   await phone.moveTo(dot(2));
   await expectReading(/^14–20 Dec 2026, Full week, €0,/);
+  // A release in motion starts a fling, and Chromium suppresses the tap that follows one.
+  await phone.rest();
   await phone.release();
   await expect(phone.text('3 days of leave · 3 cancellations · 1 no-show')).toBeVisible();
   await phone.tap('Previous week');

@@ -85,7 +85,7 @@ const useStyles = paletteStyles((palette) => ({
   row: { alignItems: 'flex-start' },
   content: { flex: 1, gap: 2 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
   unreadDot: {
     position: 'absolute',
     top: -4,

@@ -60,5 +60,5 @@ export function Trainings(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', rowGap: space.xs },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -8,6 +8,8 @@ import { Touchable } from '../Touchable';
 
 /** A title wraps down to this width, at a font scale of 1. Then the amount moves below it. */
 const MIN_TITLE_WIDTH = 100;
+/** Keeps an amount in the millions on one line of a 320 dp screen. */
+const MAX_AMOUNT_SCALE = 1.6;
 
 interface AmountLineProps extends Action {
   title: string;
@@ -45,7 +47,9 @@ export function AmountLine({
             </AppText>
           ) : null}
         </View>
-        <AppText kind="mono">{amount}</AppText>
+        <AppText kind="mono" maxFontSizeMultiplier={MAX_AMOUNT_SCALE}>
+          {amount}
+        </AppText>
       </View>
       <Icon name="chevron-forward" size={12} tone="faint" />
     </Touchable>
@@ -69,5 +73,5 @@ const useStyles = paletteStyles((palette) => ({
     justifyContent: 'flex-end',
     columnGap: space.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
 }));

@@ -91,11 +91,14 @@ const styles = StyleSheet.create({
   total: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
     marginVertical: -13,
+    paddingVertical: 13,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: 6,
+    columnGap: 6,
   },
   nothing: { alignItems: 'center', gap: space.sm, padding: space.lg, paddingBottom: space.xl },
 });

@@ -16,6 +16,10 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import type { OpenRows } from './openRows';
 
+const MAX_HEADLINE_SCALE = 1.4;
+/** A longer amount keeps its font size, because scaling would break it across lines. */
+const MAX_SCALED_LENGTH = 11;
+
 interface FiguresProps {
   report: Report;
   onOpen: OpenRows;
@@ -48,6 +52,7 @@ export function Headline({ report, onOpen }: FiguresProps): ReactNode {
     useBusiness().currency,
     'whole',
   );
+  const maxScale = value.length > MAX_SCALED_LENGTH ? 1 : MAX_HEADLINE_SCALE;
   return (
     <Touchable
       label={spoken(label, value, describeChange(change, report))}
@@ -56,7 +61,9 @@ export function Headline({ report, onOpen }: FiguresProps): ReactNode {
       <AppText kind="caption" tone="soft">
         {label}
       </AppText>
-      <AppText kind="display">{value}</AppText>
+      <AppText kind="display" maxFontSizeMultiplier={maxScale}>
+        {value}
+      </AppText>
       <ChangeMark
         change={change}
         against={change ? describeCompared(report) : describeChange(null, report)}
@@ -95,7 +102,7 @@ const useStyles = paletteStyles((palette) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 3,
+    columnGap: space.xs,
   },
   // The ground shows through the gaps as hairlines, however the tiles wrap.
   tiles: {

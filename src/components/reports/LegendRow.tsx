@@ -7,6 +7,8 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface LegendRowProps {
   mark?: ReactNode;
   name: string;
@@ -14,7 +16,7 @@ interface LegendRowProps {
   within?: string;
   count: number;
   percent?: number;
-  /** Given for a row that unfolds in place of opening its appointments. */
+  /** Given for a row that expands instead of opening its appointments. */
   expanded?: boolean;
   onPress: () => void;
 }
@@ -28,33 +30,49 @@ export function LegendRow({
   expanded,
   onPress,
 }: LegendRowProps): ReactNode {
-  const share = percent === undefined ? undefined : formatPercent(percent);
-  const fold = expanded ? 'chevron-up' : 'chevron-down';
+  const percentText = percent === undefined ? undefined : formatPercent(percent);
+  const disclosureIcon = expanded ? 'chevron-up' : 'chevron-down';
   return (
     <Touchable
-      label={spoken(within, name, formatCount(count), share)}
+      label={spoken(within, name, formatCount(count), percentText)}
       aria-expanded={expanded}
       onPress={onPress}
       style={styles.row}
     >
       <View style={styles.mark}>{mark}</View>
-      <AppText kind="label" style={styles.name}>
-        {name}
-      </AppText>
-      <AppText kind="mono">{formatCount(count)}</AppText>
-      {share && (
-        <AppText kind="mono" tone="soft" style={styles.share}>
-          {share.padStart(3)}
+      <View style={styles.content}>
+        <AppText kind="label" style={styles.name}>
+          {name}
         </AppText>
-      )}
-      <Icon name={expanded === undefined ? 'chevron-forward' : fold} size={12} tone="faint" />
+        <View style={styles.values}>
+          <AppText kind="mono">{formatCount(count)}</AppText>
+          {percentText && (
+            <AppText kind="mono" tone="soft">
+              {percentText.padStart(3, NO_BREAK_SPACE)}
+            </AppText>
+          )}
+        </View>
+      </View>
+      <Icon
+        name={expanded === undefined ? 'chevron-forward' : disclosureIcon}
+        size={12}
+        tone="faint"
+      />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  share: { marginLeft: 4 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 6,
+  },
+  values: { flexDirection: 'row', gap: 10 },
   mark: { width: 18, alignItems: 'center' },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -111,14 +111,15 @@ const useStyles = paletteStyles((palette) => ({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     borderWidth: 1,
     borderColor: palette.line,
     borderRadius: corner.pill,
     backgroundColor: palette.card,
   },
   fullWidth: { width: '100%' },
+  // With flexGrow here, Yoga would stretch the stepper across the whole row.
   name: {
-    flexGrow: 1,
     flexShrink: 1,
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,

@@ -11,42 +11,42 @@ import {
   type StatusShare,
 } from '@/reports/statusShares';
 import { formatCount } from '@/reports/wording';
-import { corner, space, usePalette } from '@/theme';
-import { Appear } from '../Appear';
-import { Icon } from '../Icon';
-import { statusIcons } from '../StatusBadge';
+import { TOUCH_TARGET, space } from '@/theme';
 import { ChartCard, NothingToChart, useCardWidth } from './ChartCard';
-import { LegendRow } from './LegendRow';
 import type { OpenRows } from './openRows';
 import { PieChart } from './PieChart';
+import { StatusLegendItem } from './StatusLegendItem';
 
-const PIE_SIZE = { min: 116, stacked: 176, max: 230 };
-const LEGEND_WIDTH = { base: 160, perDigit: 8 };
+const PIE_SIZE = { min: 108, stacked: 176, max: 230 };
+const LEGEND_WIDTH = { base: 164, perDigit: 8, max: 340 };
 
-/** The pie fills the width that the legend leaves. Below `PIE_SIZE.min` it wraps above the legend. */
-function usePieSize([largestShare]: StatusShare[]): number {
+/** The pie fills the width that the legend leaves. Below `PIE_SIZE.min` it goes above the legend. */
+function usePieLayout([largestShare]: StatusShare[]): { size: number; isStacked: boolean } {
   const { fontScale } = useWindowDimensions();
   const digitCount =
     formatCount(largestShare?.count ?? 0).length + (largestShare?.percent === 100 ? 1 : 0);
   const legendWidth = (LEGEND_WIDTH.base + LEGEND_WIDTH.perDigit * digitCount) * fontScale;
   const availableWidth = Math.floor(useCardWidth() - space.sm - legendWidth);
-  return availableWidth < PIE_SIZE.min ? PIE_SIZE.stacked : Math.min(availableWidth, PIE_SIZE.max);
+  const isStacked = availableWidth < PIE_SIZE.min;
+  return { isStacked, size: isStacked ? PIE_SIZE.stacked : Math.min(availableWidth, PIE_SIZE.max) };
 }
 
 export function StatusCard({ report, onOpen }: { report: Report; onOpen: OpenRows }): ReactNode {
   const { t } = useTranslation();
   const haptic = useHaptic();
-  const [chosen, setChosen] = useState<Status>();
+  const [selectedStatus, setSelectedStatus] = useState<Status>();
   const shares = statusShares(report);
-  const selected = shares.find(({ status }) => status === chosen);
+  const selectedShare = shares.find(({ status }) => status === selectedStatus);
   const total = formatCount(appointmentCount(report));
-  const size = usePieSize(shares);
+  const { size, isStacked } = usePieLayout(shares);
+  // Centred on the collapsed legend, so that the pie does not move when a status expands.
+  const pieOffset = isStacked ? 0 : Math.max(0, (shares.length * TOUCH_TARGET - size) / 2);
 
-  function press({ status, kinds }: StatusShare, kind?: KindShare): void {
+  function handlePress({ status, kinds }: StatusShare, kind?: KindShare): void {
     if (kind) return onOpen({ figure: status, by: 'ending', key: kind.ending });
     if (kinds.length === 0) return onOpen({ figure: status });
     haptic('tick');
-    setChosen(status === chosen ? undefined : status);
+    setSelectedStatus(status === selectedStatus ? undefined : status);
   }
 
   return (
@@ -61,103 +61,36 @@ export function StatusCard({ report, onOpen }: { report: Report; onOpen: OpenRow
       {shares.length === 0 ? (
         <NothingToChart icon="pie-chart-outline" text={t('reports.pie.none')} />
       ) : (
-        <View style={styles.chart}>
-          <PieChart
-            key={report.from + report.to}
-            shares={shares}
-            size={size}
-            selected={selected?.status}
-            onPress={press}
-          />
-          <View style={styles.legend}>
+        <View style={[styles.chart, !isStacked && styles.row]}>
+          <View style={[styles.pie, { paddingTop: pieOffset }]}>
+            <PieChart
+              key={report.from + report.to}
+              shares={shares}
+              size={size}
+              selected={selectedShare?.status}
+              onPress={handlePress}
+            />
+          </View>
+          <View style={!isStacked && styles.sideLegend}>
             {shares.map((share) => (
-              <LegendRow
+              <StatusLegendItem
                 key={share.status}
-                mark={<StatusMark status={share.status} />}
-                name={t(`status.${share.status}`)}
-                count={share.count}
-                percent={share.percent}
-                expanded={share.kinds.length > 0 ? share === selected : undefined}
-                onPress={() => press(share)}
+                share={share}
+                expanded={share === selectedShare}
+                onPress={() => handlePress(share)}
+                onOpen={onOpen}
               />
             ))}
           </View>
         </View>
       )}
-      {selected && <Kinds key={selected.status} share={selected} onOpen={onOpen} />}
     </ChartCard>
   );
 }
 
-function StatusMark({ status }: { status: Status }): ReactNode {
-  const palette = usePalette();
-  return (
-    <View style={[styles.mark, { backgroundColor: palette.status[status].mark }]}>
-      <Icon name={statusIcons[status]} size={13} color={palette.card} />
-    </View>
-  );
-}
-
-function Kinds({
-  share: { status, count, kinds },
-  onOpen,
-}: {
-  share: StatusShare;
-  onOpen: OpenRows;
-}): ReactNode {
-  const { t } = useTranslation();
-  const palette = usePalette();
-  const within = t(`status.${status}`);
-  return (
-    <Appear style={[styles.kinds, { borderColor: palette.status[status].mark }]}>
-      {kinds.map((kind) => (
-        <LegendRow
-          key={kind.ending}
-          mark={
-            <View
-              style={[
-                styles.swatch,
-                { backgroundColor: palette.status[status].mark, opacity: kind.strength },
-              ]}
-            />
-          }
-          within={within}
-          name={t(`reports.endings.${kind.ending}`)}
-          count={kind.count}
-          onPress={() => onOpen({ figure: status, by: 'ending', key: kind.ending })}
-        />
-      ))}
-      <LegendRow
-        within={within}
-        name={t('reports.pie.allOf')}
-        count={count}
-        onPress={() => onOpen({ figure: status })}
-      />
-    </Appear>
-  );
-}
-
 const styles = StyleSheet.create({
-  chart: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-evenly',
-    gap: space.sm,
-  },
-  legend: { flexGrow: 1, flexShrink: 1, maxWidth: 340 },
-  kinds: {
-    marginBottom: space.sm,
-    paddingHorizontal: space.md,
-    borderWidth: 1,
-    borderRadius: corner.md,
-  },
-  mark: {
-    width: 18,
-    height: 18,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: corner.sm,
-  },
-  swatch: { width: 12, height: 12, borderRadius: 4 },
+  chart: { gap: space.sm },
+  row: { flexDirection: 'row', justifyContent: 'space-evenly' },
+  pie: { alignItems: 'center' },
+  sideLegend: { flex: 1, maxWidth: LEGEND_WIDTH.max, justifyContent: 'center' },
 });
