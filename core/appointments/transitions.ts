@@ -5,7 +5,7 @@ import type { Appointment, HistoryAction, Status } from '../rows/tables';
 export type Action = Exclude<HistoryAction, 'request' | 'book'>;
 
 /** For each status, what may be done and where it leads. Nothing leads back to Pending. */
-export const transitions: Record<Status, Partial<Record<Action, Status>>> = {
+const transitions: Record<Status, Partial<Record<Action, Status>>> = {
   pending: { accept: 'scheduled', decline: 'cancelled', move: 'pending' },
   scheduled: {
     move: 'scheduled',

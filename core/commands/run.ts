@@ -17,7 +17,7 @@ export type Intent = { [T in CommandType]: { type: T; input: CommandInput<T> } }
 export type Command = Intent & { key: string; madeAt?: Instant };
 
 /** A queued command counts from when it was made, unless that is in the future or too long ago. */
-export function effectiveTime(madeAt: Instant | undefined, receivedAt: number): number {
+function effectiveTime(madeAt: Instant | undefined, receivedAt: number): number {
   const made = madeAt ? Date.parse(madeAt) : receivedAt;
   return made <= receivedAt && receivedAt - made <= limits.queuedDays * DAY_MS ? made : receivedAt;
 }

@@ -19,7 +19,7 @@ export const endingsOf: Record<Status, readonly Ending[]> = {
   cancelled: ['byClient', 'byPractice', 'declined'],
 };
 
-export const moneyFigures = [
+const moneyFigures = [
   ...bases,
   'outstanding',
   'owedBefore',

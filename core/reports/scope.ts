@@ -45,7 +45,7 @@ export function reportScope(
   return scope.length > 0 ? scope : refuse('notPermitted');
 }
 
-export function inScope(scope: readonly Covered[], { practitionerId, branchId }: Placed): boolean {
+function inScope(scope: readonly Covered[], { practitionerId, branchId }: Placed): boolean {
   return scope.some(
     (covered) => covered.practitionerId === practitionerId && covered.branchIds.includes(branchId),
   );

@@ -1,6 +1,6 @@
 import { tabRoutes, type BarRoute } from './routes';
 
-export const BAR_SLOTS = tabRoutes.length + 1;
+const BAR_SLOTS = tabRoutes.length + 1;
 export const CALENDAR_SLOT = tabRoutes.length / 2;
 
 const SHORT_WINDOW = 500;
@@ -10,7 +10,7 @@ export function needsRail({ width, height }: { width: number; height: number }):
   return width > height && height < SHORT_WINDOW;
 }
 
-export function slotOf(route: BarRoute): number {
+function slotOf(route: BarRoute): number {
   const index = tabRoutes.findIndex((tab) => tab === route);
   if (index === -1) return CALENDAR_SLOT;
   return index < CALENDAR_SLOT ? index : index + 1;

@@ -26,11 +26,6 @@ export function useUnplacedAppointments(practitionerId: Id, span?: Span): Unplac
   );
 }
 
-/** How many changes the server has not confirmed, refused ones included. */
-export function useUnsentCount(): number {
-  return useQueue(({ steps }) => steps.length);
-}
-
 export function useStandingCount(standing: Standing): number {
   return useQueue(({ steps }) => countOf(steps, standing));
 }

@@ -9,7 +9,7 @@ import type { Refusals } from './Refusals';
 import { standingOf } from './replay';
 
 /** A socket can die without saying so, which only a pull brings to light. */
-export const IDLE_PULL_MS = 60_000;
+const IDLE_PULL_MS = 60_000;
 
 /** Sends the queue in order and then pulls, with one request under way at a time. */
 export class SyncLoop {

@@ -4,7 +4,7 @@ import { refused } from './FakeServer';
 const UNREACHABLE = { kind: 'unreachable' };
 
 /** What can happen to one request. `deliver` takes it to the server and gives the reply. */
-export const faults = {
+const faults = {
   success: (deliver) => deliver(),
   conflict: () => refused(refusal('overlap', { start: '10:00', end: '11:00' })),
   forbidden: () => refused(refusal('notPermitted')),

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import {
   groupRows,
   httpStatusOf,
@@ -9,10 +10,9 @@ import {
 import { makePractice } from '../../core/test/practice';
 
 export const FAKE_PASSWORD = 'correct horse battery';
-export const FAKE_CODE = '24681357';
 
 const wire = (value) => JSON.parse(JSON.stringify(value));
-export const ok = (body) => ({ kind: 'ok', body: wire(body) });
+const ok = (body) => ({ kind: 'ok', body: wire(body) });
 export const refused = (why) => ({ kind: 'refused', status: httpStatusOf(why), refusal: why });
 
 /**
@@ -32,7 +32,7 @@ export class FakeServer {
   private removals = [];
   private sessions = new Map();
   private passwords = new Map();
-  private codesSent = new Set();
+  readonly codesByEmail = new Map();
   private sockets = new Set();
 
   constructor(terms) {
@@ -62,12 +62,13 @@ export class FakeServer {
   }
 
   askForCode(email) {
-    this.codesSent.add(email);
+    this.codesByEmail.set(email, String(randomInt(1e7, 1e8)));
     return ok({});
   }
 
   setPassword(email, code, password) {
-    if (code !== FAKE_CODE || !this.codesSent.delete(email)) return refused(refusal('codeInvalid'));
+    if (code !== this.codesByEmail.get(email)) return refused(refusal('codeInvalid'));
+    this.codesByEmail.delete(email);
     this.passwords.set(email, password);
     return ok({});
   }

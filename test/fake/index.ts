@@ -1,4 +1,3 @@
-export { FakeNetwork } from './FakeNetwork';
-export { FAKE_CODE, FAKE_PASSWORD, FakeServer } from './FakeServer';
+export { FAKE_PASSWORD, FakeServer } from './FakeServer';
 export { makeFakeServices, signInOn } from './fakeServices';
 export { MemoryDatabase } from './MemoryDatabase';

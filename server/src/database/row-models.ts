@@ -21,7 +21,7 @@ const timed = { ...placed, start: DATE, end: DATE };
 const priced = { ...owned, clientId: UUID, serviceId: UUID };
 
 /** Tables and columns carry the names of core's rows, and the compiler holds the two together. */
-export const columnTypes: { [T in StoredTable]: Record<keyof Columns<T>, DataType> } = {
+const columnTypes: { [T in StoredTable]: Record<keyof Columns<T>, DataType> } = {
   businesses: {
     id: UUID,
     version: BIGINT,

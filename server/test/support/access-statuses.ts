@@ -18,7 +18,7 @@ const assignStatus = (names, status) => Object.fromEntries(names.map((name) => [
 
 export const expectForAll = (status) => assignStatus(callerNames, status);
 
-export const expectForOutsiders = (status) => ({
+const expectForOutsiders = (status) => ({
   ...expectForAll('401 notSignedIn'),
   ...assignStatus(outsiderNames, status),
   deactivated: '401 accountUnknown',

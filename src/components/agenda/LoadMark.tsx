@@ -4,7 +4,7 @@ import type { DayLoad } from '@/agenda/dayLoad';
 import { corner, usePalette } from '@/theme';
 import { Icon } from '../Icon';
 
-export const standingIcons = { leave: 'airplane', blocked: 'lock-closed' } as const;
+const standingIcons = { leave: 'airplane', blocked: 'lock-closed' } as const;
 
 interface LoadMarkProps extends Pick<DayLoad, 'standing' | 'fullness'> {
   hasClash?: boolean;

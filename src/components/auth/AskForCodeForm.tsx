@@ -8,7 +8,7 @@ import { Button } from '../Button';
 import { FormTextField } from '../forms/FormTextField';
 import { useSchemaForm } from '../forms/useSchemaForm';
 import { Notice } from '../Notice';
-import { emailInput } from './emailInput';
+import { emailInput } from './credentialInputs';
 import { Lead } from './Lead';
 import { problemOf } from './problemOf';
 

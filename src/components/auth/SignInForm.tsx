@@ -12,7 +12,7 @@ import { Cluster } from '../Cluster';
 import { FormTextField } from '../forms/FormTextField';
 import { useSchemaForm } from '../forms/useSchemaForm';
 import { Notice } from '../Notice';
-import { emailInput } from './emailInput';
+import { currentPasswordInput, emailInput } from './credentialInputs';
 import { problemOf } from './problemOf';
 
 export function SignInForm(): ReactNode {
@@ -52,9 +52,7 @@ export function SignInForm(): ReactNode {
         control={form.control}
         name="password"
         label={t('auth.password')}
-        secret
-        autoComplete="current-password"
-        enterKeyHint="go"
+        {...currentPasswordInput}
         onSubmitEditing={() => void submit()}
       />
       {problem && <Notice tone="error" text={problem} />}

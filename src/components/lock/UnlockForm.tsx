@@ -2,6 +2,7 @@ import { signInSchema } from '@hourwell/core';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { currentPasswordInput } from '../auth/credentialInputs';
 import { problemOf } from '../auth/problemOf';
 import { Button } from '../Button';
 import { FormTextField } from '../forms/FormTextField';
@@ -29,9 +30,7 @@ export function UnlockForm({ email }: { email: string }): ReactNode {
         control={form.control}
         name="password"
         label={t('auth.password')}
-        secret
-        autoComplete="current-password"
-        enterKeyHint="go"
+        {...currentPasswordInput}
         onSubmitEditing={() => void submit()}
       />
       {problem && <Notice tone="error" text={problem} />}

@@ -1,5 +1,4 @@
 export const common = {
-  add: 'Add',
   all: 'All',
   cancel: 'Cancel',
   choose: 'Choose',

@@ -7,3 +7,9 @@ export const emailInput = {
   autoCapitalize: 'none',
   autoCorrect: false,
 } as const satisfies TextInputProps;
+
+export const currentPasswordInput = {
+  secret: true,
+  autoComplete: 'current-password',
+  enterKeyHint: 'go',
+} as const;
