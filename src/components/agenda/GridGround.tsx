@@ -24,22 +24,7 @@ export function GridGround({ plan, scale }: { plan: DayPlan; scale: Scale }): Re
     <View aria-hidden style={styles.ground}>
       <View style={[styles.gutter, { width: gutter }]}>
         {labelled.map(({ index, minute }) => (
-          <View
-            key={index}
-            style={[
-              styles.hour,
-              { top: Math.max(0, index * scale.slotHeight - HOUR_LABEL_HEIGHT / 2) },
-            ]}
-          >
-            <AppText
-              kind="mono"
-              tone="faint"
-              maxFontSizeMultiplier={NARROW_TEXT_SCALE}
-              style={styles.clock}
-            >
-              {clockOfMinute(minute)}
-            </AppText>
-          </View>
+          <HourLabel key={index} minute={minute} top={index * scale.slotHeight} />
         ))}
       </View>
       <View style={[styles.time, plan.leaves.length > 0 && styles.leave]}>
@@ -56,22 +41,51 @@ export function GridGround({ plan, scale }: { plan: DayPlan; scale: Scale }): Re
           </View>
         ))}
         {plan.slots.map(({ index, minute, clockChange }) => (
-          <View
+          <SlotLine
             key={index}
-            style={[
-              styles.band,
-              minute % 60 === 0 ? styles.hourLine : styles.halfLine,
-              { top: index * scale.slotHeight },
-            ]}
-          >
-            {clockChange && (
-              <View style={styles.note}>
-                <Tag icon="time-outline" text={t(`agenda.clocks.${clockChange}`)} />
-              </View>
-            )}
-          </View>
+            minute={minute}
+            clockChangeText={clockChange && t(`agenda.clocks.${clockChange}`)}
+            top={index * scale.slotHeight}
+          />
         ))}
       </View>
+    </View>
+  );
+}
+
+// These two take only primitive props, so their views are not updated when the day or a row changes.
+
+function HourLabel({ minute, top }: { minute: number; top: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.hour, { top: Math.max(0, top - HOUR_LABEL_HEIGHT / 2) }]}>
+      <AppText
+        kind="mono"
+        tone="faint"
+        maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+        style={styles.clock}
+      >
+        {clockOfMinute(minute)}
+      </AppText>
+    </View>
+  );
+}
+
+interface SlotLineProps {
+  minute: number;
+  top: number;
+  clockChangeText: string | null;
+}
+
+function SlotLine({ minute, top, clockChangeText }: SlotLineProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.band, minute % 60 === 0 ? styles.hourLine : styles.halfLine, { top }]}>
+      {clockChangeText && (
+        <View style={styles.note}>
+          <Tag icon="time-outline" text={clockChangeText} />
+        </View>
+      )}
     </View>
   );
 }
