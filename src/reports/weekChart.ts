@@ -20,7 +20,7 @@ const CHARACTER = 0.62;
 const EDGE = 10;
 
 /** Everything that the line chart draws, for the screen and for the PDF. */
-export function weekChart(report: Report, currency: string, size: ChartSize): WeekChart {
+export function buildWeekChart(report: Report, currency: string, size: ChartSize): WeekChart {
   const { width, height, fontSize } = size;
   const measureText = (text: string): number => Math.ceil(text.length * fontSize * CHARACTER);
   const axisWidths = axisAmounts(report).map((amount) =>

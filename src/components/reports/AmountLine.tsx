@@ -7,7 +7,7 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
 /** A title wraps down to this width, at a font scale of 1. Then the amount moves below it. */
-const MIN_TITLE_WIDTH = 100;
+const MIN_TITLE_WIDTH = 84;
 /** Keeps an amount in the millions on one line of a 320 dp screen. */
 const MAX_AMOUNT_SCALE = 1.6;
 

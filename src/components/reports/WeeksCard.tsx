@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import { spoken } from '@/lib/phrases';
 import { useHaptic } from '@/lib/useHaptic';
-import { weekChart, type WeekChart } from '@/reports/weekChart';
+import { buildWeekChart, type WeekChart } from '@/reports/weekChart';
 import { firstWeekToRead, weekReading } from '@/reports/weekReading';
 import { describeNoRevenue } from '@/reports/wording';
 import { useBusiness } from '@/stores/useRows';
@@ -37,7 +37,7 @@ export function WeeksCard({ report, onOpen }: WeeksProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const width = useCardWidth();
   const total = useRevenueTotal(report, report.basis, onOpen);
-  const chart = weekChart(report, currency, {
+  const chart = buildWeekChart(report, currency, {
     width,
     height: Math.max(HEIGHT.least, Math.round(width * HEIGHT.perWidth)),
     fontSize: LABEL.size * Math.min(fontScale, LABEL.largestScale),

@@ -5,14 +5,14 @@ import { formatMoney } from '@/lib/formatMoney';
 import { markup, type Markup } from '@/lib/markup';
 import { dotted } from '@/lib/phrases';
 import { lightPalette } from '@/theme/palette';
-import { weekChart } from '../weekChart';
+import { buildWeekChart } from '../weekChart';
 import { describeWeekNotes, rangeName } from '../wording';
 
 const SIZE = { width: 672, height: 170, fontSize: 10 };
 
 export function renderLineSection(report: Report, currency: string): Markup {
   const { accent, inkFaint, line } = lightPalette;
-  const chart = weekChart(report, currency, SIZE);
+  const chart = buildWeekChart(report, currency, SIZE);
   const grid = chart.gridLines.map(({ y }) => `M${chart.plot.left} ${y}H${chart.plot.right}`);
   const labels = chart.labels.map(
     ({ x, y, anchor, text }) =>
