@@ -9,6 +9,7 @@ export const fieldMessages = {
   required: 'This cannot be empty',
   tooLong: 'This is too long',
   unreadableText: 'This holds characters that cannot be saved',
+  id: 'Use a UUID',
   email: 'Enter an e-mail address like name@example.com',
   phone: 'Enter a phone number with at least five digits',
   day: 'Use a date like 2027-01-31',
@@ -57,6 +58,40 @@ export function makeOptional(field: z.ZodString): OptionalText {
   return field.nullish().transform((text) => text || null);
 }
 
+/** An optional field in which null means omitted, as many JSON serializers send it. */
+export function makeOmittable<Output, Input>(
+  field: z.ZodType<Output, Input>,
+): z.ZodOptional<z.ZodType<Output | undefined, Input | null>> {
+  return field
+    .nullable()
+    .transform((value) => value ?? undefined)
+    .optional();
+}
+
+type DefaultedField<Output, Input> = z.ZodPipe<
+  z.ZodOptional<z.ZodNullable<z.ZodType<Output, Input>>>,
+  z.ZodType<Output>
+>;
+
+/** Missing and null both become `defaultValue`. */
+export function addDefault<Output, Input>(
+  field: z.ZodType<Output, Input>,
+  defaultValue: Output,
+): DefaultedField<Output, Input> {
+  return field.nullish().transform((value) => value ?? defaultValue);
+}
+
+/** Rewrites the other usual forms, such as `2027-01-31 10:00+01`, as `2027-01-31T10:00:00+01:00`. */
+function normalizeDateTime(text: string): string {
+  return text
+    .trim()
+    .toUpperCase()
+    .replace(' ', 'T')
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/([+-]\d\d)$/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 function inKnownYears(text: string): boolean {
   const year = Number(text.slice(0, 4));
   return limits.earliestYear <= year && year <= limits.latestYear;
@@ -69,7 +104,7 @@ const emailText = textField(limits.emailLength)
     fieldMessages.email,
   );
 
-export const idField = z.guid().toLowerCase();
+export const idField = z.guid(fieldMessages.id).toLowerCase();
 export const keyField = lineField(limits.keyLength);
 export const nameField = lineField(limits.nameLength);
 export const reasonField = lineField(limits.reasonLength);
@@ -89,8 +124,15 @@ export const dayField = z.iso
 
 export const optionalDayField = dayField.nullish().transform((day) => day ?? null);
 
-export const instantField = z.iso
-  .datetime({ offset: true, error: fieldMessages.instant, abort: true })
+const dateTimeField = z
+  .string(fieldMessages.instant)
+  .overwrite(normalizeDateTime)
+  .check(z.iso.datetime({ offset: true, error: fieldMessages.instant, abort: true }));
+
+/** Accepts any year: a phone's wrong clock is ignored, and does not make its command fail. */
+export const madeAtField = makeOmittable(dateTimeField);
+
+export const instantField = dateTimeField
   .refine(inKnownYears, { error: fieldMessages.year, abort: true })
   .transform((text) => toInstant(Date.parse(text)));
 

@@ -4,7 +4,7 @@ import { readDiary } from '../calendar/diary';
 import { whyTaken } from '../calendar/obstacles';
 import { refuse } from '../commands/refuse';
 import type { RuleContext } from '../commands/rule';
-import { optionalReasonField, reasonField } from '../fields';
+import { addDefault, optionalReasonField, reasonField } from '../fields';
 import type { Appointment, Business } from '../rows/tables';
 import { HOUR_MS } from '../time/days';
 import { spanOf } from '../time/spans';
@@ -18,7 +18,7 @@ export const cancelSchema = withReasonSchema
   .extend({
     by: z.enum(['client', 'practice']),
     /** Records a late cancellation: a no-show with a marker, which can be billed. */
-    late: z.boolean().default(false),
+    late: addDefault(z.boolean(), false),
   })
   .refine(({ by, late }) => !late || by === 'client', {
     path: ['late'],

@@ -3,7 +3,7 @@ import { existing, visible } from '../access/guards';
 import { tallyAttendance } from '../clients/attendance';
 import { Refused, refuse } from '../commands/refuse';
 import type { AnyoneContext, RuleContext } from '../commands/rule';
-import { idField, instantField, moneyField } from '../fields';
+import { idField, instantField, makeOmittable, moneyField } from '../fields';
 import { notifyOfChange } from '../notifications/notify';
 import {
   statuses,
@@ -17,10 +17,13 @@ import { clockAt } from '../time/zones';
 import { outcomeOf, type Action } from './transitions';
 
 /** What the command's author saw. If that no longer holds, the command is stale and is refused. */
-export const expectField = z
-  .object({ status: z.enum(statuses), start: instantField, total: moneyField })
-  .partial()
-  .optional();
+export const expectField = makeOmittable(
+  z.object({
+    status: makeOmittable(z.enum(statuses)),
+    start: makeOmittable(instantField),
+    total: makeOmittable(moneyField),
+  }),
+);
 
 export const onAppointmentSchema = z.object({ id: idField, expect: expectField });
 export type OnAppointment = z.output<typeof onAppointmentSchema>;

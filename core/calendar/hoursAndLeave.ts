@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { actingAt, actingFor, requireNewId, visible } from '../access/guards';
 import type { RuleContext } from '../commands/rule';
-import { clockField, dayField, fieldMessages, idField, reasonField, weekdayField } from '../fields';
+import {
+  clockField,
+  dayField,
+  fieldMessages,
+  idField,
+  makeOmittable,
+  reasonField,
+  weekdayField,
+} from '../fields';
 import { derivedId } from '../ids';
 import { limits } from '../limits';
 import { clockOfMinute, minuteOfClock } from '../time/clock';
@@ -16,7 +24,7 @@ export const hourRangeSchema = z
 export type HourRange = z.output<typeof hourRangeSchema>;
 
 export const setWorkingHoursSchema = z.object({
-  practitionerId: idField.optional(),
+  practitionerId: makeOmittable(idField),
   branchId: idField,
   hours: z.array(hourRangeSchema).max(limits.hourRangesPerWeek),
 });
@@ -54,7 +62,7 @@ export function setWorkingHours(
 export const addLeaveSchema = z
   .object({
     id: idField,
-    practitionerId: idField.optional(),
+    practitionerId: makeOmittable(idField),
     branchId: idField.nullish(),
     from: dayField,
     to: dayField,

@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { fieldMessages, idField, instantField, makeOptional, textField } from '../fields';
+import {
+  addDefault,
+  fieldMessages,
+  idField,
+  instantField,
+  makeOmittable,
+  makeOptional,
+  textField,
+} from '../fields';
 import { limits } from '../limits';
 import { DAY_MS, HOUR_MS } from '../time/days';
 import { repeatSchema } from '../time/repeats';
@@ -19,11 +27,11 @@ const kindField = z.enum(['blocked', 'available']);
 const labelField = makeOptional(textField(limits.labelLength));
 
 const reach = {
-  practitionerId: idField.optional(),
+  practitionerId: makeOmittable(idField),
   /** Every branch when left out. */
   branchId: idField.nullish(),
   /** Whose wall clock the times follow, where the branches lie in different zones. */
-  clockBranchId: idField.optional(),
+  clockBranchId: makeOmittable(idField),
 };
 
 export const addOverrideSchema = range.safeExtend({
@@ -36,8 +44,8 @@ export const addOverrideSchema = range.safeExtend({
 
 export const freeTimeSchema = range.safeExtend({
   /** `available` closes an opening again. */
-  kind: kindField.default('blocked'),
-  following: z.boolean().default(false),
+  kind: addDefault(kindField, 'blocked'),
+  following: addDefault(z.boolean(), false),
   ...reach,
 });
 
@@ -46,7 +54,7 @@ export const editOverrideSchema = range.safeExtend({
   /** The id of what takes its place. */
   newId: idField,
   label: labelField,
-  following: z.boolean().default(false),
+  following: addDefault(z.boolean(), false),
   /** Left out, the edited occurrences keep their days. */
   repeat: repeatSchema.nullish(),
   branchId: reach.branchId,

@@ -50,7 +50,10 @@ export const refusals = {
   nothingOwed: [409, 'Nothing is owed.'],
   overpayment: [409, 'That is more than the {{amount}} still owed.'],
   paidInFuture: [409, 'A payment cannot be dated later than today.'],
-  packageInUse: [409, '{{used}} sessions of this package are used, so it cannot change that way.'],
+  packageInUse: [
+    409,
+    'This package is in use. Keep its client and service, and a total of at least {{used}}.',
+  ],
   emailTaken: [409, '{{field}}: That address has an account at another business.'],
   keyChanged: [409, '{{field}}: The practitioner with this address has the key {{key}}. Keep it.'],
   fixedByBookings: [409, '{{field}}: Bookings were made with {{value}}, so it cannot change.'],

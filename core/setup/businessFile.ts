@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import {
+  addDefault,
   emailField,
   keyField,
-  nameField,
   makeOptional,
+  nameField,
   textField,
   typedAmountField,
 } from '../fields';
@@ -42,10 +43,6 @@ function listOf<Field extends string, Entry extends Record<Field, string>>(
     });
 }
 
-function orElse<Output>(field: z.ZodType<Output>, fallback: Output): z.ZodType<Output> {
-  return field.nullish().transform((value) => value ?? fallback);
-}
-
 const named = { key: keyField, name: nameField };
 const detailField = makeOptional(textField(limits.invoiceDetailLength));
 
@@ -71,9 +68,9 @@ const practitionerSchema = knownFields({
     .array(keyField, 'Give a list of branch keys, like [main]')
     .min(1, 'Name at least one branch')
     .max(limits.branches),
-  active: orElse(typedFlag, true),
-  trainings: orElse(listOf(trainingSchema, limits.profileEntries, 'title'), []),
-  badges: orElse(listOf(badgeSchema, limits.profileEntries, 'name'), []),
+  active: addDefault(typedFlag, true),
+  trainings: addDefault(listOf(trainingSchema, limits.profileEntries, 'title'), []),
+  badges: addDefault(listOf(badgeSchema, limits.profileEntries, 'name'), []),
 });
 
 export const businessFileSchema = knownFields({
@@ -82,9 +79,9 @@ export const businessFileSchema = knownFields({
   bufferMinutes: typedWholeNumber(0, limits.bufferMinutes),
   canAddPayment: typedFlag,
   canDeletePayment: typedFlag,
-  cancellationHours: orElse(typedWholeNumber(0, limits.cancellationHours), 24),
-  weekStartsOn: orElse(typedWholeNumber(0, 6), 1),
-  invoiceDetails: orElse(
+  cancellationHours: addDefault(typedWholeNumber(0, limits.cancellationHours), 24),
+  weekStartsOn: addDefault(typedWholeNumber(0, 6), 1),
+  invoiceDetails: addDefault(
     knownFields({ address: detailField, taxNumber: detailField, footer: detailField }),
     { address: null, taxNumber: null, footer: null },
   ),

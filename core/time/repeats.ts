@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dayField, weekdayField } from '../fields';
+import { dayField, makeOmittable, weekdayField } from '../fields';
 import { DAY_MINUTES } from './clock';
 import { daysBetween, eachDay, startOfWeek, weekdayOf, type Day } from './days';
 import type { Span } from './spans';
@@ -9,7 +9,7 @@ export const repeatSchema = z.object({
   everyWeeks: z.literal([1, 2]),
   until: dayField,
   /** The first day's own weekday when left out. */
-  weekdays: z.array(weekdayField).min(1).max(7).optional(),
+  weekdays: makeOmittable(z.array(weekdayField).min(1).max(7)),
 });
 export type Repeat = z.output<typeof repeatSchema>;
 

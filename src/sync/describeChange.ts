@@ -40,7 +40,7 @@ function timeOf(
   const start = appointment?.start ?? ('start' in input ? input.start : undefined);
   const branchId = appointment?.branchId ?? ('branchId' in input ? input.branchId : undefined);
   const branch = branchId ? rows.get('branches', branchId) : undefined;
-  return start && formatMoment(start, branch?.timezone ?? zone);
+  return start ? formatMoment(start, branch?.timezone ?? zone) : undefined;
 }
 
 /** A queued command in plain words. `zone` serves for one that covers every branch. */

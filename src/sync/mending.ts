@@ -14,7 +14,7 @@ type Input = Intent['input'];
 /** The appointment that a command puts on the agenda, and the time if the command names one. */
 export function placementOf({ type, input }: Intent): { id: Id; start?: Instant } | null {
   if (type !== 'book' && type !== 'move' && type !== 'accept') return null;
-  return { id: input.id, start: input.start && toInstant(Date.parse(input.start)) };
+  return { id: input.id, start: input.start ? toInstant(Date.parse(input.start)) : undefined };
 }
 
 /** What the command's author saw, if the command says so. */

@@ -1,7 +1,7 @@
 import {
   commands,
-  fieldMessages,
   limits,
+  madeAtField,
   parseOrRefuse,
   type Command,
   type CommandType,
@@ -28,11 +28,7 @@ export interface SentCommand {
 const KEY_HEADER = 'Idempotency-Key';
 const keyHint = `Send this header, with at most ${limits.keyLength} characters`;
 
-// `madeAt` may lie in any year: a phone's wrong clock is ignored, and does not cost the command.
-const bodySchema = z.looseObject(
-  { madeAt: z.iso.datetime({ offset: true, error: fieldMessages.instant }).optional() },
-  'The body must be a JSON object',
-);
+const bodySchema = z.looseObject({ madeAt: madeAtField }, 'The body must be a JSON object');
 const headerSchema = z.object({
   [KEY_HEADER]: z.string(keyHint).min(1, keyHint).max(limits.keyLength, keyHint),
 });

@@ -1,4 +1,5 @@
 import { limits, refuse } from '@hourwell/core';
+import { UnsupportedMediaTypeException } from '@nestjs/common';
 import { RouteConfig } from '@nestjs/platform-fastify';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
@@ -47,6 +48,15 @@ export function acceptJsonBodies(fastify: FastifyInstance): void {
       const body = bytes.length > 0 ? parseJson(bytes) : {};
       requireModestShape(body);
       return body;
+    },
+  );
+  // axios in Node and `curl -d ''` label an empty body as a form.
+  fastify.addContentTypeParser(
+    '*',
+    { parseAs: 'buffer' },
+    async (_: FastifyRequest, bytes: Buffer) => {
+      if (bytes.length > 0) throw new UnsupportedMediaTypeException();
+      return {};
     },
   );
 }

@@ -15,6 +15,12 @@ const TRY_AGAIN_LATER = 1013;
 
 const helloSchema: z.ZodType<LiveHello> = z.object({ token: z.string() });
 
+/** The first message is the token itself, or a `LiveHello` in JSON. */
+function parseToken(message: string): string {
+  const text = message.trim();
+  return text.startsWith('{') ? parseOrRefuse(helloSchema, JSON.parse(text)).token : text;
+}
+
 @WebSocketGateway({ path: '/v1/live', maxPayload: HELLO_BYTES })
 export class LiveGateway implements OnGatewayInit, OnGatewayConnection, OnModuleDestroy {
   private readonly owingPong = new WeakSet<WebSocket>();
@@ -39,7 +45,7 @@ export class LiveGateway implements OnGatewayInit, OnGatewayConnection, OnModule
     socket.on('pong', () => this.owingPong.delete(socket));
     socket.once('message', (hello: Buffer) => {
       clearTimeout(deadline);
-      void this.admit(socket, hello.toString());
+      void this.authenticateSocket(socket, hello.toString());
     });
   }
 
@@ -47,14 +53,13 @@ export class LiveGateway implements OnGatewayInit, OnGatewayConnection, OnModule
     clearInterval(this.heartbeat);
   }
 
-  private async admit(socket: WebSocket, hello: string): Promise<void> {
+  private async authenticateSocket(socket: WebSocket, hello: string): Promise<void> {
     try {
-      const { token } = parseOrRefuse(helloSchema, JSON.parse(hello));
-      const caller = await this.sessions.authenticate(token);
+      const caller = await this.sessions.authenticate(parseToken(hello));
       if (socket.readyState === socket.OPEN) this.phones.add(socket, caller);
     } catch (err) {
       const isRefused = err instanceof Refused || err instanceof SyntaxError;
-      if (!isRefused) this.log.error({ err }, 'live socket not admitted');
+      if (!isRefused) this.log.error({ err }, 'live socket authentication failed');
       socket.close(isRefused ? LIVE_NOT_SIGNED_IN : TRY_AGAIN_LATER);
     }
   }
