@@ -146,3 +146,14 @@ test('the unexpired package that expires first is used, and Reopen gives the ses
   ]);
   expect(p.run('noShow', { id: session.id }).packages).toBeUndefined();
 });
+
+test('a reused payment id cannot overwrite the remaining rows of a split payment', () => {
+  const practice = makePractice();
+  invoice(practice, completed(practice, '2027-01-11 10:00'));
+  invoice(practice, completed(practice, '2027-01-12 10:00'));
+  const input = payment(practice, 80000);
+  practice.run('addPayment', input);
+  practice.run('deletePayment', { id: input.id });
+
+  expect(practice.refusalOf('addPayment', input)).toBe('idTaken');
+});

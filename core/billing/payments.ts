@@ -4,7 +4,7 @@ import { oversees, type Viewer } from '../access/visibility';
 import { expectField } from '../appointments/record';
 import { refuse } from '../commands/refuse';
 import type { RuleContext } from '../commands/rule';
-import { fieldMessages, idField, instantField, moneyField } from '../fields';
+import { fieldMessages, idField, instantField, makeOmittable, moneyField } from '../fields';
 import { derivedId, type Id } from '../ids';
 import { allocate, subtractMoney, sumMoney, type Money } from '../money/money';
 import type { Draft } from '../rows/Draft';
@@ -51,7 +51,7 @@ export const addPaymentSchema = z.object({
   invoiceId: idField.nullish(),
   amount: moneyField.refine((amount) => amount > 0, fieldMessages.amountNotPositive),
   method: z.enum(paymentMethods),
-  paidAt: instantField.optional(),
+  paidAt: makeOmittable(instantField),
   expect: expectField,
 });
 type AddPayment = z.output<typeof addPaymentSchema>;
@@ -84,8 +84,11 @@ export function addPayment(context: RuleContext, input: AddPayment): void {
     const { timezone } = existing(rows, 'branches', branchId);
     const day = dayAt(Date.parse(paidAt), timezone);
     if (day > dayAt(now, timezone)) refuse('paidInFuture');
+    const id = index === 0 ? input.id : derivedId(input.id, invoice.id);
+    // `input.id` is unused again once its row is deleted, but the rows derived from it may remain.
+    requireNewId(rows, 'payments', id);
     rows.put('payments', {
-      id: index === 0 ? input.id : derivedId(input.id, invoice.id),
+      id,
       version: 0,
       clientId,
       practitionerId,
