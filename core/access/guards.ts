@@ -65,7 +65,7 @@ export function actingAt(
   practitioner: Practitioner,
   branchId: Id,
 ): Branch {
-  existing(rows, 'branches', branchId);
+  inUse(existing(rows, 'branches', branchId));
   const mayAct =
     actor.branchIds.includes(branchId) &&
     oversees(actor, { practitionerId: practitioner.id, branchId });

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { actingAt, actingFor, existing, inUse, requireNewId } from '../access/guards';
+import { actingAt, actingFor, existing, inUse, requireNewId, workplace } from '../access/guards';
 import { seesClient } from '../access/visibility';
 import { readDiary, type Desk } from '../calendar/diary';
 import { neighbourWarnings, whyClosed, whyDayIsRefused, whyTaken } from '../calendar/obstacles';
 import type { Refusal, Warning } from '../commands/refusals';
 import { Refused, refusal, refuse, warning } from '../commands/refuse';
 import type { AnyoneContext, RuleContext } from '../commands/rule';
-import { idField, instantField } from '../fields';
+import { idField, instantField, makeOmittable } from '../fields';
 import type { Id } from '../ids';
 import type { RowReader } from '../rows/reader';
 import type { Appointment, Placed, Service } from '../rows/tables';
@@ -87,7 +87,7 @@ export function draftAppointment(
 
 export const bookSchema = z.object({
   id: idField,
-  practitionerId: idField.optional(),
+  practitionerId: makeOmittable(idField),
   clientId: idField,
   serviceId: idField,
   branchId: idField,
@@ -121,7 +121,9 @@ export function spanFrom(appointment: Timed, start: number): Span {
 
 function moveTo(context: RuleContext, appointment: Appointment, start: Instant): Appointment {
   const { rows } = context;
-  const desk = deskOf(rows, appointment);
+  const { practitionerId, branchId } = appointment;
+  const practitioner = inUse(existing(rows, 'practitioners', practitionerId));
+  const desk = { practitionerId, branch: workplace(rows, practitioner, branchId) };
   const span = spanFrom(appointment, Date.parse(start));
   const day = dayAt(span.start, desk.branch.timezone);
   const pricing = priceAfterMove(
@@ -145,7 +147,7 @@ export function move(context: RuleContext, input: z.output<typeof moveSchema>): 
 }
 
 /** With a `start`, the request is accepted for that time instead of the one asked for. */
-export const acceptSchema = onAppointmentSchema.extend({ start: instantField.optional() });
+export const acceptSchema = onAppointmentSchema.extend({ start: makeOmittable(instantField) });
 
 export function accept(context: RuleContext, input: z.output<typeof acceptSchema>): void {
   const request = appointmentFor(context, input, 'accept');
