@@ -64,6 +64,8 @@ export interface Practitioner extends FromBusinessFile {
   email: string;
   role: Role;
   branchIds: Id[];
+  /** Branches that were retired while they were in `branchIds`. */
+  retiredBranchIds: Id[];
   biometricEnabled: boolean;
   summaryTime: ClockTime;
   courseReminder: CourseReminder;

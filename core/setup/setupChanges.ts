@@ -55,6 +55,13 @@ function keepPractitionerKeys(rows: RowReader, businessId: Id, file: BusinessFil
   }
 }
 
+function getRetiredBranchIds(rows: RowReader, practitionerId: Id): Id[] {
+  const previous = rows.get('practitioners', practitionerId);
+  const branchIds = previous ? [...previous.retiredBranchIds, ...previous.branchIds] : [];
+  return branchIds.filter((id) => !rows.get('branches', id)?.active);
+}
+
+/** `rows` must already hold the file's branches, with the unlisted ones retired. */
 function putPractitioner(
   rows: Draft,
   businessId: Id,
@@ -68,6 +75,7 @@ function putPractitioner(
     id: practitionerId,
     businessId,
     branchIds: Array.from(new Set(branches.map((key) => setupIdOf(businessId, 'branches', key)))),
+    retiredBranchIds: getRetiredBranchIds(rows, practitionerId),
   });
 
   const profile = { trainings, badges };
@@ -110,7 +118,7 @@ export function setupChanges(current: RowReader, file: BusinessFile): Changes {
     const id = setupIdOf(businessId, 'services', service.key);
     putIfChanged(rows, 'services', { ...service, id, businessId, active: true });
   }
-  for (const practitioner of practitioners) putPractitioner(rows, businessId, practitioner);
   retireUnlisted(rows, businessId, file);
+  for (const practitioner of practitioners) putPractitioner(rows, businessId, practitioner);
   return rows.changes();
 }

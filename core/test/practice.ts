@@ -62,6 +62,7 @@ export function makePractice({
       email: `${name.toLowerCase()}@example.test`,
       role,
       branchIds: branches.map(({ id }) => id),
+      retiredBranchIds: [],
     });
 
   function commit(outcome) {

@@ -42,6 +42,7 @@ const columnTypes: { [T in StoredTable]: Record<keyof Columns<T>, DataType> } = 
     email: TEXT,
     role: TEXT,
     branchIds: ARRAY(UUID),
+    retiredBranchIds: ARRAY(UUID),
     biometricEnabled: BOOLEAN,
     summaryTime: TEXT,
     courseReminder: TEXT,

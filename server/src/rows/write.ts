@@ -37,8 +37,8 @@ function ownersOf(row: object): string {
   return [practitionerId, branchId, clientId].join();
 }
 
-function reachOf({ role, branchIds }: Practitioner): string {
-  return [role, ...branchIds.toSorted()].join();
+function serializeAccess({ role, branchIds, retiredBranchIds }: Practitioner): string {
+  return JSON.stringify([role, branchIds.toSorted(), retiredBranchIds.toSorted()]);
 }
 
 /** One step of a business's counter. Nothing else writes to the business until it ends. */
@@ -110,7 +110,7 @@ export class Write {
   private changesWhoSeesWhat({ practitioners = [] }: Changes): boolean {
     return practitioners.some((practitioner) => {
       const old = this.setup.get('practitioners', practitioner.id);
-      return old && reachOf(old) !== reachOf(practitioner);
+      return old && serializeAccess(old) !== serializeAccess(practitioner);
     });
   }
 }

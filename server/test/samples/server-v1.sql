@@ -805,6 +805,7 @@ CREATE TABLE public.practitioners (
     email text NOT NULL,
     role text NOT NULL,
     "branchIds" uuid[] NOT NULL,
+    "retiredBranchIds" uuid[] NOT NULL,
     "biometricEnabled" boolean NOT NULL,
     "summaryTime" text NOT NULL,
     "courseReminder" text NOT NULL,
@@ -921,11 +922,11 @@ COPY graphile_worker._private_jobs (id, job_queue_id, task_id, payload, priority
 \.
 
 COPY graphile_worker._private_known_crontabs (identifier, known_since, last_execution) FROM stdin;
-releaseStaleLocks	2027-01-09 06:38:01.417+00	\N
-forgetOldReplies	2027-01-09 06:38:01.417+00	\N
-mailMissedNotifications	2027-01-09 06:38:01.417+00	\N
-recordReminders	2027-01-09 06:38:01.417+00	\N
-forgetExpiredSignIns	2027-01-09 06:38:01.417+00	\N
+releaseStaleLocks	2027-01-09 06:53:15.512+00	\N
+forgetOldReplies	2027-01-09 06:53:15.512+00	\N
+mailMissedNotifications	2027-01-09 06:53:15.512+00	\N
+recordReminders	2027-01-09 06:53:15.512+00	\N
+forgetExpiredSignIns	2027-01-09 06:53:15.512+00	\N
 \.
 
 COPY graphile_worker._private_tasks (id, identifier) FROM stdin;
@@ -939,81 +940,81 @@ COPY graphile_worker._private_tasks (id, identifier) FROM stdin;
 \.
 
 COPY graphile_worker.migrations (id, ts, breaking) FROM stdin;
-1	2027-01-09 06:37:59.672567+00	t
-2	2027-01-09 06:37:59.731307+00	f
-3	2027-01-09 06:37:59.754292+00	t
-4	2027-01-09 06:37:59.772305+00	f
-5	2027-01-09 06:37:59.780153+00	f
-6	2027-01-09 06:37:59.786694+00	f
-7	2027-01-09 06:37:59.807128+00	f
-8	2027-01-09 06:37:59.81485+00	f
-9	2027-01-09 06:37:59.829172+00	f
-10	2027-01-09 06:37:59.8366+00	f
-11	2027-01-09 06:37:59.841634+00	t
-12	2027-01-09 06:37:59.934468+00	f
-13	2027-01-09 06:37:59.943085+00	t
-14	2027-01-09 06:37:59.954721+00	t
-15	2027-01-09 06:37:59.96846+00	f
-16	2027-01-09 06:37:59.974338+00	t
-17	2027-01-09 06:37:59.9851+00	f
-18	2027-01-09 06:37:59.994655+00	f
-19	2027-01-09 06:38:00.001664+00	t
+1	2027-01-09 06:53:11.878774+00	t
+2	2027-01-09 06:53:12.273451+00	f
+3	2027-01-09 06:53:12.28549+00	t
+4	2027-01-09 06:53:12.290641+00	f
+5	2027-01-09 06:53:12.294699+00	f
+6	2027-01-09 06:53:12.29982+00	f
+7	2027-01-09 06:53:12.305031+00	f
+8	2027-01-09 06:53:12.310139+00	f
+9	2027-01-09 06:53:12.369076+00	f
+10	2027-01-09 06:53:12.399318+00	f
+11	2027-01-09 06:53:12.410493+00	t
+12	2027-01-09 06:53:13.328845+00	f
+13	2027-01-09 06:53:13.332318+00	t
+14	2027-01-09 06:53:13.363771+00	t
+15	2027-01-09 06:53:13.370832+00	f
+16	2027-01-09 06:53:13.38079+00	t
+17	2027-01-09 06:53:13.423411+00	f
+18	2027-01-09 06:53:13.449993+00	f
+19	2027-01-09 06:53:13.479963+00	t
 \.
 
 COPY public.appointments (id, "businessId", version, "practitionerId", "branchId", "clientId", "serviceId", start, "end", day, price, "priceSource", status, ending, "feeWaived", source, "invoiceId", "packageUseId", "packageSession", history, "updatedAt") FROM stdin;
-533a6830-b2fe-4f95-802a-81586de04b67	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	10	08727891-330c-52d5-ad43-20e3e9404fbc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	4464f5aa-a399-4d1d-9204-f1eae8298f26	8a221187-ac22-52f5-b799-749b570b85cb	2027-01-12 09:00:00+00	2027-01-12 10:00:00+00	2027-01-12	70000	service	pending	\N	f	request	\N	\N	\N	[{"action":"request","by":null,"at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":null,"to":"pending"}]	2027-01-10 07:00:00+00
-25da5fb5-fec9-4411-b9f3-5dab61dd401a	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	13	08727891-330c-52d5-ad43-20e3e9404fbc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	fd8cf260-4fd6-4b47-b970-d410d5c741ee	8a221187-ac22-52f5-b799-749b570b85cb	2027-01-10 09:00:00+00	2027-01-10 10:00:00+00	2027-01-10	50000	special	completed	\N	f	app	d1d74528-6521-4fee-a5a4-d85173a19403	\N	\N	[{"action":"book","by":"08727891-330c-52d5-ad43-20e3e9404fbc","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":null,"to":"scheduled"},{"action":"complete","by":"08727891-330c-52d5-ad43-20e3e9404fbc","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":"scheduled","to":"completed"},{"action":"invoice","by":"08727891-330c-52d5-ad43-20e3e9404fbc","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":"completed","to":"completed"}]	2027-01-10 07:00:00+00
+015e5005-b486-4fdc-b7f8-20ad46ab89ac	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	10	4fbffa29-cc2f-50b6-8985-fccaf8016450	fcdc868b-1f61-530e-be6b-e3f86781945e	5d01f046-01dc-4a6d-a436-b496a484375e	0690acbd-ff4e-5f55-bf5e-9e67804ea194	2027-01-12 09:00:00+00	2027-01-12 10:00:00+00	2027-01-12	70000	service	pending	\N	f	request	\N	\N	\N	[{"action":"request","by":null,"at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":null,"to":"pending"}]	2027-01-10 07:00:00+00
+241ffec5-32eb-4093-91eb-5f0fc0877e06	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	13	4fbffa29-cc2f-50b6-8985-fccaf8016450	fcdc868b-1f61-530e-be6b-e3f86781945e	8e238773-3044-47f6-a624-89f99677a7b3	0690acbd-ff4e-5f55-bf5e-9e67804ea194	2027-01-10 09:00:00+00	2027-01-10 10:00:00+00	2027-01-10	50000	special	completed	\N	f	app	d42e2597-1b43-43d9-bfa8-d755a75132b8	\N	\N	[{"action":"book","by":"4fbffa29-cc2f-50b6-8985-fccaf8016450","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":null,"to":"scheduled"},{"action":"complete","by":"4fbffa29-cc2f-50b6-8985-fccaf8016450","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":"scheduled","to":"completed"},{"action":"invoice","by":"4fbffa29-cc2f-50b6-8985-fccaf8016450","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":"completed","to":"completed"}]	2027-01-10 07:00:00+00
 \.
 
 COPY public.attempts (subject, count, "resetsAt") FROM stdin;
-4QE2DI_Zx2Im12UWWp1fpPBtg687NF62j8Ytl5JmZBY	1	2027-01-10 07:15:00+00
+XVBuRs_7LupPlCEmgjlvKEPhf-pL8UGGEfg3URxUaPA	1	2027-01-10 07:15:00+00
 \.
 
 COPY public.attendance (id, "businessId", version, "practitionerId", "branchId", "clientId", attended, missed, fees) FROM stdin;
-31509ac6-d6e7-5b28-892d-913268a2e34d	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	10	08727891-330c-52d5-ad43-20e3e9404fbc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	4464f5aa-a399-4d1d-9204-f1eae8298f26	0	0	[]
-95b9998b-c7bf-5088-a9de-50881320731b	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	12	08727891-330c-52d5-ad43-20e3e9404fbc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	fd8cf260-4fd6-4b47-b970-d410d5c741ee	1	0	[]
+350521b0-33ba-59f1-9528-8dcbe70a81b6	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	10	4fbffa29-cc2f-50b6-8985-fccaf8016450	fcdc868b-1f61-530e-be6b-e3f86781945e	5d01f046-01dc-4a6d-a436-b496a484375e	0	0	[]
+13ef081f-3804-594f-acf7-ec35302a6f39	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	12	4fbffa29-cc2f-50b6-8985-fccaf8016450	fcdc868b-1f61-530e-be6b-e3f86781945e	8e238773-3044-47f6-a624-89f99677a7b3	1	0	[]
 \.
 
 COPY public.badges (id, "businessId", version, "practitionerId", name, "iconKey") FROM stdin;
-f2b44a0e-6af6-5bd9-9985-7e0d4d64873f	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	7	08727891-330c-52d5-ad43-20e3e9404fbc	Founder	star
+4cc78f20-a6b8-5e30-b6d9-b514f1460ff1	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	7	4fbffa29-cc2f-50b6-8985-fccaf8016450	Founder	star
 \.
 
 COPY public.branches (id, "businessId", version, key, name, active, timezone) FROM stdin;
-84848d2d-2fa2-55a3-a17f-b3c1d2deb719	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	1	main	Riverside	t	Europe/Berlin
-e0dc00fc-8cc5-5873-b925-d96088765303	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	1	annex	Annex	t	Europe/Berlin
+fcdc868b-1f61-530e-be6b-e3f86781945e	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	1	main	Riverside	t	Europe/Berlin
+637ff80c-33fb-5c72-ad20-4a539161902c	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	1	annex	Annex	t	Europe/Berlin
 \.
 
 COPY public.businesses (id, version, key, name, currency, "bufferMinutes", "canAddPayment", "canDeletePayment", "cancellationHours", "weekStartsOn", "invoiceDetails") FROM stdin;
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	1	clinic-4d7e2f40	Riverside Therapy	EUR	15	t	t	24	1	{"footer": null, "address": null, "taxNumber": null}
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	1	clinic-2f0cb65f	Riverside Therapy	EUR	15	t	t	24	1	{"footer": null, "address": null, "taxNumber": null}
 \.
 
 COPY public."clientKeys" ("businessId", key, "clientId") FROM stdin;
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	c-1	4464f5aa-a399-4d1d-9204-f1eae8298f26
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	c-1	5d01f046-01dc-4a6d-a436-b496a484375e
 \.
 
 COPY public.clients (id, "businessId", version, name, phone, email, notes, status, "createdAt", "createdBy") FROM stdin;
-fd8cf260-4fd6-4b47-b970-d410d5c741ee	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	6	Ayla Demir	(202) 555-0142	\N	Prefers mornings	active	2027-01-10 07:00:00+00	08727891-330c-52d5-ad43-20e3e9404fbc
-4464f5aa-a399-4d1d-9204-f1eae8298f26	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	10	Noor Haddad		noor@example.test	\N	active	2027-01-10 07:00:00+00	\N
+8e238773-3044-47f6-a624-89f99677a7b3	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	6	Ayla Demir	(202) 555-0142	\N	Prefers mornings	active	2027-01-10 07:00:00+00	4fbffa29-cc2f-50b6-8985-fccaf8016450
+5d01f046-01dc-4a6d-a436-b496a484375e	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	10	Noor Haddad		noor@example.test	\N	active	2027-01-10 07:00:00+00	\N
 \.
 
 COPY public.codes ("practitionerId", hash, "expiresAt", tries) FROM stdin;
-08727891-330c-52d5-ad43-20e3e9404fbc	$argon2id$v=19$m=19456,t=2,p=1$Whtij6Vg4zGiJ9m3geLriA$jN4Ax8YlS4SYnQRHbOjf0X1TBP4NjpNBGRB9r39A4I0	2027-01-10 07:10:00+00	0
+4fbffa29-cc2f-50b6-8985-fccaf8016450	$argon2id$v=19$m=19456,t=2,p=1$PyL2gwy20K2LGSCEtq5ONQ$6hkVHj3Eh2JZFutWjSi1o2pDcOvdDOcqpR/WusBjTv4	2027-01-10 07:10:00+00	0
 \.
 
 COPY public.counters ("businessId", version, "lastInvoiceNumber", epoch, "setupStamp") FROM stdin;
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	18	1	970e5837-150c-43ea-acae-942d24e7164e	d41e8127-51cb-43fc-8964-1321561812c0
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	18	1	fb2c2630-aa67-47b8-9438-78d321c6c47b	d9be770f-8b07-4b6e-bf63-d1bf64ff25e0
 \.
 
 COPY public.invoices (id, "businessId", version, "practitionerId", "branchId", "clientId", "appointmentIds", lines, number, total, paid, status, "issuedAt", day, "voidReason") FROM stdin;
-d1d74528-6521-4fee-a5a4-d85173a19403	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	16	08727891-330c-52d5-ad43-20e3e9404fbc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	fd8cf260-4fd6-4b47-b970-d410d5c741ee	{25da5fb5-fec9-4411-b9f3-5dab61dd401a}	[{"day": "2027-01-10", "kind": "session", "start": "2027-01-10T09:00:00.000Z", "amount": 50000, "serviceId": "8a221187-ac22-52f5-b799-749b570b85cb", "serviceName": "Individual therapy", "appointmentId": "25da5fb5-fec9-4411-b9f3-5dab61dd401a"}]	INV-00001	50000	40000	partial	2027-01-10 07:00:00+00	2027-01-10	\N
+d42e2597-1b43-43d9-bfa8-d755a75132b8	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	16	4fbffa29-cc2f-50b6-8985-fccaf8016450	fcdc868b-1f61-530e-be6b-e3f86781945e	8e238773-3044-47f6-a624-89f99677a7b3	{241ffec5-32eb-4093-91eb-5f0fc0877e06}	[{"day": "2027-01-10", "kind": "session", "start": "2027-01-10T09:00:00.000Z", "amount": 50000, "serviceId": "0690acbd-ff4e-5f55-bf5e-9e67804ea194", "serviceName": "Individual therapy", "appointmentId": "241ffec5-32eb-4093-91eb-5f0fc0877e06"}]	INV-00001	50000	40000	partial	2027-01-10 07:00:00+00	2027-01-10	\N
 \.
 
 COPY public.leaves (id, "businessId", version, "practitionerId", "branchId", "from", "to", reason) FROM stdin;
-160881bd-61fd-49d9-9a29-029ec10384c5	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	17	08727891-330c-52d5-ad43-20e3e9404fbc	\N	2027-02-05	2027-02-06	Course
+16e4100e-4ab7-4e28-bd73-464149392c4b	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	17	4fbffa29-cc2f-50b6-8985-fccaf8016450	\N	2027-02-05	2027-02-06	Course
 \.
 
 COPY public."liveInvoiceLines" ("appointmentId", "invoiceId") FROM stdin;
-25da5fb5-fec9-4411-b9f3-5dab61dd401a	d1d74528-6521-4fee-a5a4-d85173a19403
+241ffec5-32eb-4093-91eb-5f0fc0877e06	d42e2597-1b43-43d9-bfa8-d755a75132b8
 \.
 
 COPY public.migrations (name) FROM stdin;
@@ -1026,146 +1027,146 @@ COPY public.migrations (name) FROM stdin;
 \.
 
 COPY public.notifications (id, "businessId", version, "practitionerId", kind, "refId", subject, "actorId", "createdAt", "readAt", "deliveredAt") FROM stdin;
-f5502db0-104b-5718-b819-5333fa8b64d9	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	10	08727891-330c-52d5-ad43-20e3e9404fbc	request	533a6830-b2fe-4f95-802a-81586de04b67	request	\N	2027-01-10 07:00:00+00	\N	2027-01-10 07:00:00+00
+5beb73dd-d15f-55bc-bff5-77ba08b89e24	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	10	4fbffa29-cc2f-50b6-8985-fccaf8016450	request	015e5005-b486-4fdc-b7f8-20ad46ab89ac	request	\N	2027-01-10 07:00:00+00	\N	2027-01-10 07:00:00+00
 \.
 
 COPY public.packages (id, "businessId", version, "clientId", "serviceId", "totalSessions", "usedSessions", "expiresAt") FROM stdin;
-b0dff40d-0fbd-59c5-8ffb-090085e997d2	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	9	fd8cf260-4fd6-4b47-b970-d410d5c741ee	12a458b6-fb08-5075-8424-5a3f4e11dc21	5	0	\N
+d883239f-d83f-5473-ab67-1c45f43b89dd	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	9	8e238773-3044-47f6-a624-89f99677a7b3	b93aea53-ed48-50c9-b772-3bd0610599e2	5	0	\N
 \.
 
 COPY public.passwords ("practitionerId", hash) FROM stdin;
-08727891-330c-52d5-ad43-20e3e9404fbc	$argon2id$v=19$m=19456,t=2,p=1$c97VnVcRx03QTXUDSRCGFA$u7EYxf/aNRwvW2gZgrhu2eDbNVrcEYCefRipjhgcIuo
-c609390d-a979-5e9f-87dd-d1be5b68fe83	$argon2id$v=19$m=19456,t=2,p=1$IYINRo4PxSnPHFSl6Ix1Ow$jKTg1jZDMUiFHXFKrGaxVLEQzry4PQnJIWT3YFWMI4M
-00102a44-7f9d-5461-b75a-913f44cf36cc	$argon2id$v=19$m=19456,t=2,p=1$ypRYGVYGsugnrHrV0HKiQQ$KWTNFyRCiTLJRPeFUooFfRscigs2uYr/CThVbElqVzo
+4fbffa29-cc2f-50b6-8985-fccaf8016450	$argon2id$v=19$m=19456,t=2,p=1$Y8pdWsGDh1Hi4EY7VXbhMg$4EVjv68e9yT5dfcFpsDlJ2t/QNC5rLwTbmdvAzGZjvY
+8c572529-14ed-5a1b-bb91-6db9108b48c5	$argon2id$v=19$m=19456,t=2,p=1$71gnAHjGycxjWGe67gtVOQ$dgFRKKTgBn2OeqAQw9SoNRzFCezhJChdsoRtkM2e18E
+53c86daf-e284-5cfa-b3e9-174b55285765	$argon2id$v=19$m=19456,t=2,p=1$zIejftBr1XVlNxzjFQ7xYg$p+0HS4+nqkyALr/dRjn2pou8Hchw6zxAaLDU7jG1sik
 \.
 
 COPY public.payments (id, "businessId", version, "practitionerId", "branchId", "clientId", "invoiceId", amount, split, method, "paidAt", day, "createdBy") FROM stdin;
-995aa8db-57fb-4f2d-9864-4e63f53975fe	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	14	08727891-330c-52d5-ad43-20e3e9404fbc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	fd8cf260-4fd6-4b47-b970-d410d5c741ee	d1d74528-6521-4fee-a5a4-d85173a19403	40000	[{"amount": 40000, "serviceId": "8a221187-ac22-52f5-b799-749b570b85cb", "appointmentId": "25da5fb5-fec9-4411-b9f3-5dab61dd401a"}]	card	2027-01-10 07:00:00+00	2027-01-10	08727891-330c-52d5-ad43-20e3e9404fbc
+62142e76-780e-4a85-816d-466b88033904	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	14	4fbffa29-cc2f-50b6-8985-fccaf8016450	fcdc868b-1f61-530e-be6b-e3f86781945e	8e238773-3044-47f6-a624-89f99677a7b3	d42e2597-1b43-43d9-bfa8-d755a75132b8	40000	[{"amount": 40000, "serviceId": "0690acbd-ff4e-5f55-bf5e-9e67804ea194", "appointmentId": "241ffec5-32eb-4093-91eb-5f0fc0877e06"}]	card	2027-01-10 07:00:00+00	2027-01-10	4fbffa29-cc2f-50b6-8985-fccaf8016450
 \.
 
 COPY public."platformKeys" ("businessId", "keyHash") FROM stdin;
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	3jSn_vLtuvHimsOQNQAGY05UGrO92S0L6WX45QjWWI4
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	1vd471wcnq_clsKzZu6kxuKCgloOkzI5fSmA_xzyJYw
 \.
 
-COPY public.practitioners (id, "businessId", version, key, name, active, email, role, "branchIds", "biometricEnabled", "summaryTime", "courseReminder", "notifyRequests", "notifyEvents") FROM stdin;
-08727891-330c-52d5-ad43-20e3e9404fbc	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	1	maya	Maya	t	maya@clinic-4d7e2f40.test	practitioner	{84848d2d-2fa2-55a3-a17f-b3c1d2deb719,e0dc00fc-8cc5-5873-b925-d96088765303}	f	08:00	weekly	t	t
-c609390d-a979-5e9f-87dd-d1be5b68fe83	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	1	jonas	Jonas	t	jonas@clinic-4d7e2f40.test	practitioner	{84848d2d-2fa2-55a3-a17f-b3c1d2deb719}	f	08:00	weekly	t	t
-00102a44-7f9d-5461-b75a-913f44cf36cc	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	1	ruth	Ruth	t	ruth@clinic-4d7e2f40.test	manager	{84848d2d-2fa2-55a3-a17f-b3c1d2deb719}	f	08:00	weekly	t	t
+COPY public.practitioners (id, "businessId", version, key, name, active, email, role, "branchIds", "retiredBranchIds", "biometricEnabled", "summaryTime", "courseReminder", "notifyRequests", "notifyEvents") FROM stdin;
+4fbffa29-cc2f-50b6-8985-fccaf8016450	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	1	maya	Maya	t	maya@clinic-2f0cb65f.test	practitioner	{fcdc868b-1f61-530e-be6b-e3f86781945e,637ff80c-33fb-5c72-ad20-4a539161902c}	{}	f	08:00	weekly	t	t
+8c572529-14ed-5a1b-bb91-6db9108b48c5	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	1	jonas	Jonas	t	jonas@clinic-2f0cb65f.test	practitioner	{fcdc868b-1f61-530e-be6b-e3f86781945e}	{}	f	08:00	weekly	t	t
+53c86daf-e284-5cfa-b3e9-174b55285765	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	1	ruth	Ruth	t	ruth@clinic-2f0cb65f.test	manager	{fcdc868b-1f61-530e-be6b-e3f86781945e}	{}	f	08:00	weekly	t	t
 \.
 
 COPY public."reportTotals" ("practitionerId", grain, measure, day, "branchId", key, count, amount) FROM stdin;
-08727891-330c-52d5-ad43-20e3e9404fbc	month	pending	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		1	70000
-08727891-330c-52d5-ad43-20e3e9404fbc	day	pending	2027-01-12	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		1	70000
-08727891-330c-52d5-ad43-20e3e9404fbc	year	pending	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		1	70000
-08727891-330c-52d5-ad43-20e3e9404fbc	year	scheduled	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		0	0
-08727891-330c-52d5-ad43-20e3e9404fbc	month	completed	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		1	50000
-08727891-330c-52d5-ad43-20e3e9404fbc	day	scheduled	2027-01-10	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		0	0
-08727891-330c-52d5-ad43-20e3e9404fbc	year	completed	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		1	50000
-08727891-330c-52d5-ad43-20e3e9404fbc	month	scheduled	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		0	0
-08727891-330c-52d5-ad43-20e3e9404fbc	day	completed	2027-01-10	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		1	50000
-08727891-330c-52d5-ad43-20e3e9404fbc	ever	billed	-infinity	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		1	50000
-08727891-330c-52d5-ad43-20e3e9404fbc	year	billed by service	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	8a221187-ac22-52f5-b799-749b570b85cb	1	50000
-08727891-330c-52d5-ad43-20e3e9404fbc	month	billed	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		1	50000
-08727891-330c-52d5-ad43-20e3e9404fbc	year	billed	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		1	50000
-08727891-330c-52d5-ad43-20e3e9404fbc	day	billed	2027-01-10	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		1	50000
-08727891-330c-52d5-ad43-20e3e9404fbc	month	billed by service	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	8a221187-ac22-52f5-b799-749b570b85cb	1	50000
-08727891-330c-52d5-ad43-20e3e9404fbc	day	billed by service	2027-01-10	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	8a221187-ac22-52f5-b799-749b570b85cb	1	50000
-08727891-330c-52d5-ad43-20e3e9404fbc	year	uninvoiced	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		0	0
-08727891-330c-52d5-ad43-20e3e9404fbc	month	uninvoiced	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		0	0
-08727891-330c-52d5-ad43-20e3e9404fbc	day	uninvoiced	2027-01-10	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		0	0
-08727891-330c-52d5-ad43-20e3e9404fbc	day	outstanding	2027-01-10	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		1	10000
-08727891-330c-52d5-ad43-20e3e9404fbc	month	outstanding	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		1	10000
-08727891-330c-52d5-ad43-20e3e9404fbc	year	outstanding	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		1	10000
-08727891-330c-52d5-ad43-20e3e9404fbc	year	earned by service	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	8a221187-ac22-52f5-b799-749b570b85cb	1	40000
-08727891-330c-52d5-ad43-20e3e9404fbc	day	earned	2027-01-10	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		1	40000
-08727891-330c-52d5-ad43-20e3e9404fbc	day	earned by method	2027-01-10	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	card	1	40000
-08727891-330c-52d5-ad43-20e3e9404fbc	month	earned	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		1	40000
-08727891-330c-52d5-ad43-20e3e9404fbc	month	earned by service	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	8a221187-ac22-52f5-b799-749b570b85cb	1	40000
-08727891-330c-52d5-ad43-20e3e9404fbc	ever	earned	-infinity	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		1	40000
-08727891-330c-52d5-ad43-20e3e9404fbc	year	earned by method	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	card	1	40000
-08727891-330c-52d5-ad43-20e3e9404fbc	year	earned	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719		1	40000
-08727891-330c-52d5-ad43-20e3e9404fbc	month	earned by method	2027-01-01	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	card	1	40000
-08727891-330c-52d5-ad43-20e3e9404fbc	day	earned by service	2027-01-10	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	8a221187-ac22-52f5-b799-749b570b85cb	1	40000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	month	pending	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e		1	70000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	day	pending	2027-01-12	fcdc868b-1f61-530e-be6b-e3f86781945e		1	70000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	year	pending	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e		1	70000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	day	completed	2027-01-10	fcdc868b-1f61-530e-be6b-e3f86781945e		1	50000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	year	scheduled	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e		0	0
+4fbffa29-cc2f-50b6-8985-fccaf8016450	month	completed	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e		1	50000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	month	scheduled	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e		0	0
+4fbffa29-cc2f-50b6-8985-fccaf8016450	year	completed	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e		1	50000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	day	scheduled	2027-01-10	fcdc868b-1f61-530e-be6b-e3f86781945e		0	0
+4fbffa29-cc2f-50b6-8985-fccaf8016450	day	billed by service	2027-01-10	fcdc868b-1f61-530e-be6b-e3f86781945e	0690acbd-ff4e-5f55-bf5e-9e67804ea194	1	50000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	year	billed by service	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e	0690acbd-ff4e-5f55-bf5e-9e67804ea194	1	50000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	year	billed	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e		1	50000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	month	billed by service	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e	0690acbd-ff4e-5f55-bf5e-9e67804ea194	1	50000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	day	billed	2027-01-10	fcdc868b-1f61-530e-be6b-e3f86781945e		1	50000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	month	billed	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e		1	50000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	ever	billed	-infinity	fcdc868b-1f61-530e-be6b-e3f86781945e		1	50000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	day	uninvoiced	2027-01-10	fcdc868b-1f61-530e-be6b-e3f86781945e		0	0
+4fbffa29-cc2f-50b6-8985-fccaf8016450	month	uninvoiced	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e		0	0
+4fbffa29-cc2f-50b6-8985-fccaf8016450	year	uninvoiced	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e		0	0
+4fbffa29-cc2f-50b6-8985-fccaf8016450	day	outstanding	2027-01-10	fcdc868b-1f61-530e-be6b-e3f86781945e		1	10000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	month	outstanding	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e		1	10000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	year	outstanding	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e		1	10000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	year	earned by service	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e	0690acbd-ff4e-5f55-bf5e-9e67804ea194	1	40000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	ever	earned	-infinity	fcdc868b-1f61-530e-be6b-e3f86781945e		1	40000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	month	earned	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e		1	40000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	year	earned by method	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e	card	1	40000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	day	earned by method	2027-01-10	fcdc868b-1f61-530e-be6b-e3f86781945e	card	1	40000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	day	earned by service	2027-01-10	fcdc868b-1f61-530e-be6b-e3f86781945e	0690acbd-ff4e-5f55-bf5e-9e67804ea194	1	40000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	month	earned by service	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e	0690acbd-ff4e-5f55-bf5e-9e67804ea194	1	40000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	year	earned	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e		1	40000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	month	earned by method	2027-01-01	fcdc868b-1f61-530e-be6b-e3f86781945e	card	1	40000
+4fbffa29-cc2f-50b6-8985-fccaf8016450	day	earned	2027-01-10	fcdc868b-1f61-530e-be6b-e3f86781945e		1	40000
 \.
 
 COPY public.services (id, "businessId", version, key, name, active, "durationMin", price) FROM stdin;
-8a221187-ac22-52f5-b799-749b570b85cb	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	1	individual	Individual therapy	t	60	70000
-12a458b6-fb08-5075-8424-5a3f4e11dc21	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	1	couples	Couples therapy	t	90	100000
+0690acbd-ff4e-5f55-bf5e-9e67804ea194	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	1	individual	Individual therapy	t	60	70000
+b93aea53-ed48-50c9-b772-3bd0610599e2	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	1	couples	Couples therapy	t	90	100000
 \.
 
 COPY public.sessions ("tokenHash", "practitionerId", "businessId", "startedAt", "usedAt") FROM stdin;
-biChQSSucZJnoTKy3_S7e87bWFOYjim5otZdb7bnko4	08727891-330c-52d5-ad43-20e3e9404fbc	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	2027-01-10 07:00:00+00	2027-01-10 07:00:00+00
-dwT0PITCxJK8xZXUk4AKOv_y6o34CSxnb0PX1oDtF_k	c609390d-a979-5e9f-87dd-d1be5b68fe83	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	2027-01-10 07:00:00+00	2027-01-10 07:00:00+00
-xFE8nwEbw38-x0eANSdiWghNn7fXVC6ph9jlgIzcSc4	00102a44-7f9d-5461-b75a-913f44cf36cc	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	2027-01-10 07:00:00+00	2027-01-10 07:00:00+00
+RPnHaUXzzqoFxgfjYeTL9GkMNgLAv7jb4AsS79_cMBs	4fbffa29-cc2f-50b6-8985-fccaf8016450	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	2027-01-10 07:00:00+00	2027-01-10 07:00:00+00
+6pt8Ux9_PSN6UxHARVaYHsYSNteA0QaByg3vTrgIMWI	8c572529-14ed-5a1b-bb91-6db9108b48c5	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	2027-01-10 07:00:00+00	2027-01-10 07:00:00+00
+JVlx420kDT5X0z1uS2bmsz7W7xoAQUulOlY8nJ2dcgg	53c86daf-e284-5cfa-b3e9-174b55285765	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	2027-01-10 07:00:00+00	2027-01-10 07:00:00+00
 \.
 
 COPY public."slotOverrides" (id, "businessId", version, "practitionerId", "branchId", start, "end", kind, label, "seriesId", repeat) FROM stdin;
-8fb7ddb5-9b3b-4930-b260-bf2ff3dae172	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	18	08727891-330c-52d5-ad43-20e3e9404fbc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	2027-01-13 11:00:00+00	2027-01-13 12:00:00+00	blocked	\N	8fb7ddb5-9b3b-4930-b260-bf2ff3dae172	\N
-57388fbc-9c85-5321-a468-05ef277642f6	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	18	08727891-330c-52d5-ad43-20e3e9404fbc	e0dc00fc-8cc5-5873-b925-d96088765303	2027-01-13 11:00:00+00	2027-01-13 12:00:00+00	blocked	\N	8fb7ddb5-9b3b-4930-b260-bf2ff3dae172	\N
+40208541-39ed-4eaf-b3b7-1b4f9f9ddb28	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	18	4fbffa29-cc2f-50b6-8985-fccaf8016450	fcdc868b-1f61-530e-be6b-e3f86781945e	2027-01-13 11:00:00+00	2027-01-13 12:00:00+00	blocked	\N	40208541-39ed-4eaf-b3b7-1b4f9f9ddb28	\N
+e5913085-225d-530d-8cb9-e9184a51bfab	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	18	4fbffa29-cc2f-50b6-8985-fccaf8016450	637ff80c-33fb-5c72-ad20-4a539161902c	2027-01-13 11:00:00+00	2027-01-13 12:00:00+00	blocked	\N	40208541-39ed-4eaf-b3b7-1b4f9f9ddb28	\N
 \.
 
 COPY public."specialPrices" (id, "businessId", version, "clientId", "serviceId", amount, "endDate") FROM stdin;
-454cf7bd-f2f4-5acc-b61c-cbc022c9f862	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	8	fd8cf260-4fd6-4b47-b970-d410d5c741ee	8a221187-ac22-52f5-b799-749b570b85cb	50000	\N
+31b9d679-adf9-5448-b222-32e6253c2a7f	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	8	8e238773-3044-47f6-a624-89f99677a7b3	0690acbd-ff4e-5f55-bf5e-9e67804ea194	50000	\N
 \.
 
 COPY public.tombstones ("businessId", version, "table", id, "row", "removedBy", "removedAt") FROM stdin;
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	16	payments	e7c80457-94c8-4d1a-a897-11d04c8d19b2	{"id": "e7c80457-94c8-4d1a-a897-11d04c8d19b2", "day": "2027-01-10", "split": [{"amount": 100, "serviceId": "8a221187-ac22-52f5-b799-749b570b85cb", "appointmentId": "25da5fb5-fec9-4411-b9f3-5dab61dd401a"}], "amount": 100, "method": "card", "paidAt": "2027-01-10T07:00:00.000Z", "version": 15, "branchId": "84848d2d-2fa2-55a3-a17f-b3c1d2deb719", "clientId": "fd8cf260-4fd6-4b47-b970-d410d5c741ee", "createdBy": "08727891-330c-52d5-ad43-20e3e9404fbc", "invoiceId": "d1d74528-6521-4fee-a5a4-d85173a19403", "practitionerId": "08727891-330c-52d5-ad43-20e3e9404fbc"}	08727891-330c-52d5-ad43-20e3e9404fbc	2027-01-10 07:00:00+00
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	16	payments	3bbcff2d-b3c9-4b22-9ee7-55db1ecdfdde	{"id": "3bbcff2d-b3c9-4b22-9ee7-55db1ecdfdde", "day": "2027-01-10", "split": [{"amount": 100, "serviceId": "0690acbd-ff4e-5f55-bf5e-9e67804ea194", "appointmentId": "241ffec5-32eb-4093-91eb-5f0fc0877e06"}], "amount": 100, "method": "card", "paidAt": "2027-01-10T07:00:00.000Z", "version": 15, "branchId": "fcdc868b-1f61-530e-be6b-e3f86781945e", "clientId": "8e238773-3044-47f6-a624-89f99677a7b3", "createdBy": "4fbffa29-cc2f-50b6-8985-fccaf8016450", "invoiceId": "d42e2597-1b43-43d9-bfa8-d755a75132b8", "practitionerId": "4fbffa29-cc2f-50b6-8985-fccaf8016450"}	4fbffa29-cc2f-50b6-8985-fccaf8016450	2027-01-10 07:00:00+00
 \.
 
 COPY public.trainings (id, "businessId", version, "practitionerId", title, approval) FROM stdin;
-72c9fdaf-f5d7-5a54-8b73-29b57d15b25d	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	7	08727891-330c-52d5-ad43-20e3e9404fbc	EMDR level 1	pending
+d2354bd2-4f0d-5ba7-b763-99910080365d	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	7	4fbffa29-cc2f-50b6-8985-fccaf8016450	EMDR level 1	pending
 \.
 
 COPY public."workingHours" (id, "businessId", version, "practitionerId", "branchId", weekday, start, "end") FROM stdin;
-2a3ab8da-fcbd-5df9-b895-c3033429d098	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	2	08727891-330c-52d5-ad43-20e3e9404fbc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	0	09:00	18:00
-fb5c6db4-b5b2-5645-96ab-4e72b58ac7d5	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	2	08727891-330c-52d5-ad43-20e3e9404fbc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	1	09:00	18:00
-f1a7f4dc-d171-57be-9512-b70a397448f1	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	2	08727891-330c-52d5-ad43-20e3e9404fbc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	2	09:00	18:00
-8bac9f2c-9c21-56fd-80af-42789e6cbde8	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	2	08727891-330c-52d5-ad43-20e3e9404fbc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	3	09:00	18:00
-b8ea4acd-5351-5946-8ab8-3e5114c0278c	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	2	08727891-330c-52d5-ad43-20e3e9404fbc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	4	09:00	18:00
-881b48ff-71bb-5144-bbdd-5637f302f7b0	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	2	08727891-330c-52d5-ad43-20e3e9404fbc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	5	09:00	18:00
-900295b3-b0c7-50a0-8909-22124f3e84f4	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	2	08727891-330c-52d5-ad43-20e3e9404fbc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	6	09:00	18:00
-373d9ec7-b880-550c-8a91-0766a0d0b87c	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	3	08727891-330c-52d5-ad43-20e3e9404fbc	e0dc00fc-8cc5-5873-b925-d96088765303	0	09:00	18:00
-eaf5427e-8d98-525a-a1c7-4a9f83ffdba3	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	3	08727891-330c-52d5-ad43-20e3e9404fbc	e0dc00fc-8cc5-5873-b925-d96088765303	1	09:00	18:00
-b5d4fe8c-a303-5477-9441-d6d94de7a543	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	3	08727891-330c-52d5-ad43-20e3e9404fbc	e0dc00fc-8cc5-5873-b925-d96088765303	2	09:00	18:00
-898c4640-bd9d-551d-989f-e0da93cb3dcf	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	3	08727891-330c-52d5-ad43-20e3e9404fbc	e0dc00fc-8cc5-5873-b925-d96088765303	3	09:00	18:00
-d8bbfa2b-ede4-5bb9-b241-6c191e6f6a5e	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	3	08727891-330c-52d5-ad43-20e3e9404fbc	e0dc00fc-8cc5-5873-b925-d96088765303	4	09:00	18:00
-bbb55981-8bad-519d-b6d6-1b298a4d1d67	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	3	08727891-330c-52d5-ad43-20e3e9404fbc	e0dc00fc-8cc5-5873-b925-d96088765303	5	09:00	18:00
-9fd9f033-174e-54ab-86bb-9f4b121d2159	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	3	08727891-330c-52d5-ad43-20e3e9404fbc	e0dc00fc-8cc5-5873-b925-d96088765303	6	09:00	18:00
-cc9f8032-644d-5e09-be74-beb3683f4423	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	4	c609390d-a979-5e9f-87dd-d1be5b68fe83	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	0	09:00	18:00
-71547f26-7b4c-5f21-bfcf-6be1e6c1e198	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	4	c609390d-a979-5e9f-87dd-d1be5b68fe83	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	1	09:00	18:00
-a2f11bef-2f13-584f-a872-24a781b56a68	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	4	c609390d-a979-5e9f-87dd-d1be5b68fe83	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	2	09:00	18:00
-7cd670e4-2b4c-52cb-ac49-0e2423be25e9	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	4	c609390d-a979-5e9f-87dd-d1be5b68fe83	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	3	09:00	18:00
-2edf15f1-bff0-5e83-bed8-b99bcc407bd5	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	4	c609390d-a979-5e9f-87dd-d1be5b68fe83	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	4	09:00	18:00
-feab23cf-2db3-5a38-8894-978d534369b9	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	4	c609390d-a979-5e9f-87dd-d1be5b68fe83	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	5	09:00	18:00
-38fef117-2fa0-53ed-b85c-fc33f3426fdb	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	4	c609390d-a979-5e9f-87dd-d1be5b68fe83	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	6	09:00	18:00
-7326a07e-d6b9-574a-b528-0e5ae89bdeb2	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	5	00102a44-7f9d-5461-b75a-913f44cf36cc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	0	09:00	18:00
-051f3d43-98ab-5a3d-b683-5a2a2d50ae9f	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	5	00102a44-7f9d-5461-b75a-913f44cf36cc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	1	09:00	18:00
-fd77a855-b0e1-5ef6-ad74-65e7153e495e	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	5	00102a44-7f9d-5461-b75a-913f44cf36cc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	2	09:00	18:00
-ce3ff36c-e3fc-5956-9c92-26804294e0f7	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	5	00102a44-7f9d-5461-b75a-913f44cf36cc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	3	09:00	18:00
-63ee9b11-7f8d-560a-85b7-ad4649e91ae8	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	5	00102a44-7f9d-5461-b75a-913f44cf36cc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	4	09:00	18:00
-f267b9e8-6c5f-51f7-b510-0443ab9cfe43	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	5	00102a44-7f9d-5461-b75a-913f44cf36cc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	5	09:00	18:00
-df24df27-a801-5f9d-9d8d-a82431c4e0a4	2b7ba1a7-e012-5b49-b4b2-8cac07c25641	5	00102a44-7f9d-5461-b75a-913f44cf36cc	84848d2d-2fa2-55a3-a17f-b3c1d2deb719	6	09:00	18:00
+5fc4d940-18e5-5a93-b7e5-b748180691fb	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	2	4fbffa29-cc2f-50b6-8985-fccaf8016450	fcdc868b-1f61-530e-be6b-e3f86781945e	0	09:00	18:00
+20618b41-1937-574d-bb01-f8921f2bc5ee	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	2	4fbffa29-cc2f-50b6-8985-fccaf8016450	fcdc868b-1f61-530e-be6b-e3f86781945e	1	09:00	18:00
+68223867-641b-5995-85db-bef02777f896	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	2	4fbffa29-cc2f-50b6-8985-fccaf8016450	fcdc868b-1f61-530e-be6b-e3f86781945e	2	09:00	18:00
+90dd6e8e-8c5c-5a54-87fc-865696f79a48	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	2	4fbffa29-cc2f-50b6-8985-fccaf8016450	fcdc868b-1f61-530e-be6b-e3f86781945e	3	09:00	18:00
+cb1fe5d0-896e-5fab-950e-6d4c9fa025b7	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	2	4fbffa29-cc2f-50b6-8985-fccaf8016450	fcdc868b-1f61-530e-be6b-e3f86781945e	4	09:00	18:00
+636244ec-80d1-508c-88de-c9ac7fe26f1c	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	2	4fbffa29-cc2f-50b6-8985-fccaf8016450	fcdc868b-1f61-530e-be6b-e3f86781945e	5	09:00	18:00
+9deac23d-eabb-5538-9e86-0cc60be90eff	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	2	4fbffa29-cc2f-50b6-8985-fccaf8016450	fcdc868b-1f61-530e-be6b-e3f86781945e	6	09:00	18:00
+ec070e21-eb8e-565f-8fc6-ad6e706c6844	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	3	4fbffa29-cc2f-50b6-8985-fccaf8016450	637ff80c-33fb-5c72-ad20-4a539161902c	0	09:00	18:00
+b03de931-b3b3-586d-aa48-f8d3fda63b1f	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	3	4fbffa29-cc2f-50b6-8985-fccaf8016450	637ff80c-33fb-5c72-ad20-4a539161902c	1	09:00	18:00
+7d6db937-2502-5e63-bbe1-d231a3021c86	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	3	4fbffa29-cc2f-50b6-8985-fccaf8016450	637ff80c-33fb-5c72-ad20-4a539161902c	2	09:00	18:00
+2d1cc581-5e24-501f-9b15-85765274ba90	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	3	4fbffa29-cc2f-50b6-8985-fccaf8016450	637ff80c-33fb-5c72-ad20-4a539161902c	3	09:00	18:00
+99f93730-38bc-5011-b298-a230708d5094	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	3	4fbffa29-cc2f-50b6-8985-fccaf8016450	637ff80c-33fb-5c72-ad20-4a539161902c	4	09:00	18:00
+ccc3f4fd-7091-548e-8cf1-4ac819ffd44d	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	3	4fbffa29-cc2f-50b6-8985-fccaf8016450	637ff80c-33fb-5c72-ad20-4a539161902c	5	09:00	18:00
+0f29ad0f-9bca-5d52-85c9-847676c0359b	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	3	4fbffa29-cc2f-50b6-8985-fccaf8016450	637ff80c-33fb-5c72-ad20-4a539161902c	6	09:00	18:00
+06751506-7193-5dd2-a2c2-7ade05ebccc4	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	4	8c572529-14ed-5a1b-bb91-6db9108b48c5	fcdc868b-1f61-530e-be6b-e3f86781945e	0	09:00	18:00
+1025b3cd-6e5b-51a1-a2df-07d84df8be46	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	4	8c572529-14ed-5a1b-bb91-6db9108b48c5	fcdc868b-1f61-530e-be6b-e3f86781945e	1	09:00	18:00
+7c0ca350-8196-5358-b108-0242286a8250	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	4	8c572529-14ed-5a1b-bb91-6db9108b48c5	fcdc868b-1f61-530e-be6b-e3f86781945e	2	09:00	18:00
+8aca5725-f91b-5c6d-b1d3-f6465c3d0676	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	4	8c572529-14ed-5a1b-bb91-6db9108b48c5	fcdc868b-1f61-530e-be6b-e3f86781945e	3	09:00	18:00
+4fcd7fc8-1828-55ba-9523-c18ebdccfe6f	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	4	8c572529-14ed-5a1b-bb91-6db9108b48c5	fcdc868b-1f61-530e-be6b-e3f86781945e	4	09:00	18:00
+4a475e8b-d0a0-5249-9da3-b675d2d59718	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	4	8c572529-14ed-5a1b-bb91-6db9108b48c5	fcdc868b-1f61-530e-be6b-e3f86781945e	5	09:00	18:00
+1e509191-e2a6-5323-a6e2-1988be2667a6	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	4	8c572529-14ed-5a1b-bb91-6db9108b48c5	fcdc868b-1f61-530e-be6b-e3f86781945e	6	09:00	18:00
+70e200b3-51c2-5675-a5f1-67322483cb8c	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	5	53c86daf-e284-5cfa-b3e9-174b55285765	fcdc868b-1f61-530e-be6b-e3f86781945e	0	09:00	18:00
+630e838a-10cf-54a9-8593-7bc739e452a9	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	5	53c86daf-e284-5cfa-b3e9-174b55285765	fcdc868b-1f61-530e-be6b-e3f86781945e	1	09:00	18:00
+294704f9-932d-556a-a66f-7b346b9e1233	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	5	53c86daf-e284-5cfa-b3e9-174b55285765	fcdc868b-1f61-530e-be6b-e3f86781945e	2	09:00	18:00
+3f2474e3-2b57-522c-867e-b0c4d80a07c6	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	5	53c86daf-e284-5cfa-b3e9-174b55285765	fcdc868b-1f61-530e-be6b-e3f86781945e	3	09:00	18:00
+a9ba44a8-22b9-5901-8dd1-64a6ac831f0e	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	5	53c86daf-e284-5cfa-b3e9-174b55285765	fcdc868b-1f61-530e-be6b-e3f86781945e	4	09:00	18:00
+3afb72c7-b963-5056-9b2c-18c95eef23cd	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	5	53c86daf-e284-5cfa-b3e9-174b55285765	fcdc868b-1f61-530e-be6b-e3f86781945e	5	09:00	18:00
+8444585d-2676-53d3-8937-a68943216c72	3516e1be-7938-5da7-b5eb-43aa73c6f4a5	5	53c86daf-e284-5cfa-b3e9-174b55285765	fcdc868b-1f61-530e-be6b-e3f86781945e	6	09:00	18:00
 \.
 
 COPY public.writes ("businessId", version, "savedAt", tables, "rowCount", "practitionerId", key, fingerprint, reply) FROM stdin;
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	1	2027-01-10 07:00:00+00	{businesses,branches,services,practitioners}	8	\N	\N	\N	\N
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	2	2027-01-10 07:00:00+00	{workingHours}	7	08727891-330c-52d5-ad43-20e3e9404fbc	f3aa4645-9d65-4a58-8927-34e684cda7d0	RFixFYBx3lToa5FDvnq_z4hGM0rkwFNFnNUc7Jq671Q	{"workingHours":[{"id":"2a3ab8da-fcbd-5df9-b895-c3033429d098","version":2,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":0,"start":"09:00","end":"18:00"},{"id":"fb5c6db4-b5b2-5645-96ab-4e72b58ac7d5","version":2,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":1,"start":"09:00","end":"18:00"},{"id":"f1a7f4dc-d171-57be-9512-b70a397448f1","version":2,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":2,"start":"09:00","end":"18:00"},{"id":"8bac9f2c-9c21-56fd-80af-42789e6cbde8","version":2,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":3,"start":"09:00","end":"18:00"},{"id":"b8ea4acd-5351-5946-8ab8-3e5114c0278c","version":2,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":4,"start":"09:00","end":"18:00"},{"id":"881b48ff-71bb-5144-bbdd-5637f302f7b0","version":2,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":5,"start":"09:00","end":"18:00"},{"id":"900295b3-b0c7-50a0-8909-22124f3e84f4","version":2,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":6,"start":"09:00","end":"18:00"}]}
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	3	2027-01-10 07:00:00+00	{workingHours}	7	08727891-330c-52d5-ad43-20e3e9404fbc	dc768062-ba2d-4b29-ab47-f20165eaec99	VrLdef8KKHi_OhTe3U1qt3tCXRSv_gpPkWlXHpUSTKo	{"workingHours":[{"id":"373d9ec7-b880-550c-8a91-0766a0d0b87c","version":3,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"e0dc00fc-8cc5-5873-b925-d96088765303","weekday":0,"start":"09:00","end":"18:00"},{"id":"eaf5427e-8d98-525a-a1c7-4a9f83ffdba3","version":3,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"e0dc00fc-8cc5-5873-b925-d96088765303","weekday":1,"start":"09:00","end":"18:00"},{"id":"b5d4fe8c-a303-5477-9441-d6d94de7a543","version":3,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"e0dc00fc-8cc5-5873-b925-d96088765303","weekday":2,"start":"09:00","end":"18:00"},{"id":"898c4640-bd9d-551d-989f-e0da93cb3dcf","version":3,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"e0dc00fc-8cc5-5873-b925-d96088765303","weekday":3,"start":"09:00","end":"18:00"},{"id":"d8bbfa2b-ede4-5bb9-b241-6c191e6f6a5e","version":3,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"e0dc00fc-8cc5-5873-b925-d96088765303","weekday":4,"start":"09:00","end":"18:00"},{"id":"bbb55981-8bad-519d-b6d6-1b298a4d1d67","version":3,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"e0dc00fc-8cc5-5873-b925-d96088765303","weekday":5,"start":"09:00","end":"18:00"},{"id":"9fd9f033-174e-54ab-86bb-9f4b121d2159","version":3,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"e0dc00fc-8cc5-5873-b925-d96088765303","weekday":6,"start":"09:00","end":"18:00"}]}
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	4	2027-01-10 07:00:00+00	{workingHours}	7	c609390d-a979-5e9f-87dd-d1be5b68fe83	c29b55f8-6535-48f0-a00c-f2cea0e37d3b	RFixFYBx3lToa5FDvnq_z4hGM0rkwFNFnNUc7Jq671Q	{"workingHours":[{"id":"cc9f8032-644d-5e09-be74-beb3683f4423","version":4,"practitionerId":"c609390d-a979-5e9f-87dd-d1be5b68fe83","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":0,"start":"09:00","end":"18:00"},{"id":"71547f26-7b4c-5f21-bfcf-6be1e6c1e198","version":4,"practitionerId":"c609390d-a979-5e9f-87dd-d1be5b68fe83","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":1,"start":"09:00","end":"18:00"},{"id":"a2f11bef-2f13-584f-a872-24a781b56a68","version":4,"practitionerId":"c609390d-a979-5e9f-87dd-d1be5b68fe83","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":2,"start":"09:00","end":"18:00"},{"id":"7cd670e4-2b4c-52cb-ac49-0e2423be25e9","version":4,"practitionerId":"c609390d-a979-5e9f-87dd-d1be5b68fe83","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":3,"start":"09:00","end":"18:00"},{"id":"2edf15f1-bff0-5e83-bed8-b99bcc407bd5","version":4,"practitionerId":"c609390d-a979-5e9f-87dd-d1be5b68fe83","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":4,"start":"09:00","end":"18:00"},{"id":"feab23cf-2db3-5a38-8894-978d534369b9","version":4,"practitionerId":"c609390d-a979-5e9f-87dd-d1be5b68fe83","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":5,"start":"09:00","end":"18:00"},{"id":"38fef117-2fa0-53ed-b85c-fc33f3426fdb","version":4,"practitionerId":"c609390d-a979-5e9f-87dd-d1be5b68fe83","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":6,"start":"09:00","end":"18:00"}]}
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	5	2027-01-10 07:00:00+00	{workingHours}	7	00102a44-7f9d-5461-b75a-913f44cf36cc	f2801101-0185-48a6-9934-1f8a89568876	RFixFYBx3lToa5FDvnq_z4hGM0rkwFNFnNUc7Jq671Q	{"workingHours":[{"id":"7326a07e-d6b9-574a-b528-0e5ae89bdeb2","version":5,"practitionerId":"00102a44-7f9d-5461-b75a-913f44cf36cc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":0,"start":"09:00","end":"18:00"},{"id":"051f3d43-98ab-5a3d-b683-5a2a2d50ae9f","version":5,"practitionerId":"00102a44-7f9d-5461-b75a-913f44cf36cc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":1,"start":"09:00","end":"18:00"},{"id":"fd77a855-b0e1-5ef6-ad74-65e7153e495e","version":5,"practitionerId":"00102a44-7f9d-5461-b75a-913f44cf36cc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":2,"start":"09:00","end":"18:00"},{"id":"ce3ff36c-e3fc-5956-9c92-26804294e0f7","version":5,"practitionerId":"00102a44-7f9d-5461-b75a-913f44cf36cc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":3,"start":"09:00","end":"18:00"},{"id":"63ee9b11-7f8d-560a-85b7-ad4649e91ae8","version":5,"practitionerId":"00102a44-7f9d-5461-b75a-913f44cf36cc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":4,"start":"09:00","end":"18:00"},{"id":"f267b9e8-6c5f-51f7-b510-0443ab9cfe43","version":5,"practitionerId":"00102a44-7f9d-5461-b75a-913f44cf36cc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":5,"start":"09:00","end":"18:00"},{"id":"df24df27-a801-5f9d-9d8d-a82431c4e0a4","version":5,"practitionerId":"00102a44-7f9d-5461-b75a-913f44cf36cc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","weekday":6,"start":"09:00","end":"18:00"}]}
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	6	2027-01-10 07:00:00+00	{clients}	1	08727891-330c-52d5-ad43-20e3e9404fbc	0514f900-09e5-4026-aaec-de8bc84d2650	avYOazCi-pCpJkuBGex-SsVKw3AT71qvyiFwBSmrdcQ	{"clients":[{"id":"fd8cf260-4fd6-4b47-b970-d410d5c741ee","version":6,"name":"Ayla Demir","phone":"(202) 555-0142","email":null,"notes":"Prefers mornings","status":"active","businessId":"2b7ba1a7-e012-5b49-b4b2-8cac07c25641","createdAt":"2027-01-10T07:00:00.000Z","createdBy":"08727891-330c-52d5-ad43-20e3e9404fbc"}]}
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	7	2027-01-10 07:00:00+00	{trainings,badges}	2	\N	\N	\N	\N
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	8	2027-01-10 07:00:00+00	{specialPrices}	1	08727891-330c-52d5-ad43-20e3e9404fbc	12f5277e-2623-4395-861b-08d377b31a59	uHfi1692do1_ifU6zSIJy8SXqmhmenp2MnRoZf6E_TM	{"specialPrices":[{"clientId":"fd8cf260-4fd6-4b47-b970-d410d5c741ee","serviceId":"8a221187-ac22-52f5-b799-749b570b85cb","amount":50000,"endDate":null,"id":"454cf7bd-f2f4-5acc-b61c-cbc022c9f862","version":8}]}
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	9	2027-01-10 07:00:00+00	{packages}	1	\N	\N	\N	\N
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	10	2027-01-10 07:00:00+00	{clients,attendance,appointments,notifications}	4	\N	\N	\N	\N
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	11	2027-01-10 07:00:00+00	{attendance,appointments}	2	08727891-330c-52d5-ad43-20e3e9404fbc	3a63c7cf-9947-4896-b5b3-e00f8c53be58	e9aT94R4Os-Sppk5xE14sT2PyTyZMtasaG_ybmcUGZw	{"appointments":[{"id":"25da5fb5-fec9-4411-b9f3-5dab61dd401a","version":11,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","clientId":"fd8cf260-4fd6-4b47-b970-d410d5c741ee","serviceId":"8a221187-ac22-52f5-b799-749b570b85cb","start":"2027-01-10T09:00:00.000Z","end":"2027-01-10T10:00:00.000Z","day":"2027-01-10","price":50000,"priceSource":"special","status":"scheduled","source":"app","ending":null,"feeWaived":false,"invoiceId":null,"packageUseId":null,"packageSession":null,"history":[{"action":"book","by":"08727891-330c-52d5-ad43-20e3e9404fbc","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":null,"to":"scheduled"}],"updatedAt":"2027-01-10T07:00:00.000Z"}],"attendance":[{"id":"95b9998b-c7bf-5088-a9de-50881320731b","version":11,"clientId":"fd8cf260-4fd6-4b47-b970-d410d5c741ee","practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","attended":0,"missed":0,"fees":[]}]}
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	12	2027-01-10 07:00:00+00	{attendance,appointments}	2	08727891-330c-52d5-ad43-20e3e9404fbc	10a3dd41-c911-481e-9aad-f0a38075f05a	VL8jda_gHJitgK5KbgTfHNxD3TBvcG7lXMLNE_hMvig	{"appointments":[{"id":"25da5fb5-fec9-4411-b9f3-5dab61dd401a","version":12,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","start":"2027-01-10T09:00:00.000Z","end":"2027-01-10T10:00:00.000Z","clientId":"fd8cf260-4fd6-4b47-b970-d410d5c741ee","serviceId":"8a221187-ac22-52f5-b799-749b570b85cb","day":"2027-01-10","price":50000,"priceSource":"special","status":"completed","ending":null,"feeWaived":false,"source":"app","invoiceId":null,"packageUseId":null,"packageSession":null,"history":[{"action":"book","by":"08727891-330c-52d5-ad43-20e3e9404fbc","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":null,"to":"scheduled"},{"action":"complete","by":"08727891-330c-52d5-ad43-20e3e9404fbc","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":"scheduled","to":"completed"}],"updatedAt":"2027-01-10T07:00:00.000Z"}],"attendance":[{"id":"95b9998b-c7bf-5088-a9de-50881320731b","version":12,"clientId":"fd8cf260-4fd6-4b47-b970-d410d5c741ee","practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","attended":1,"missed":0,"fees":[]}]}
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	13	2027-01-10 07:00:00+00	{invoices,appointments}	2	08727891-330c-52d5-ad43-20e3e9404fbc	e192ae4e-919d-4907-a445-e80e0391b450	gc47JQL4n8RTxQWFzic_2gNHtG4UNXXNZVF_5tj9xYk	{"invoices":[{"id":"d1d74528-6521-4fee-a5a4-d85173a19403","version":13,"clientId":"fd8cf260-4fd6-4b47-b970-d410d5c741ee","practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","appointmentIds":["25da5fb5-fec9-4411-b9f3-5dab61dd401a"],"lines":[{"appointmentId":"25da5fb5-fec9-4411-b9f3-5dab61dd401a","serviceId":"8a221187-ac22-52f5-b799-749b570b85cb","serviceName":"Individual therapy","start":"2027-01-10T09:00:00.000Z","day":"2027-01-10","kind":"session","amount":50000}],"number":"INV-00001","total":50000,"paid":0,"status":"unpaid","issuedAt":"2027-01-10T07:00:00.000Z","day":"2027-01-10","voidReason":null}],"appointments":[{"id":"25da5fb5-fec9-4411-b9f3-5dab61dd401a","version":13,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","start":"2027-01-10T09:00:00.000Z","end":"2027-01-10T10:00:00.000Z","clientId":"fd8cf260-4fd6-4b47-b970-d410d5c741ee","serviceId":"8a221187-ac22-52f5-b799-749b570b85cb","day":"2027-01-10","price":50000,"priceSource":"special","status":"completed","ending":null,"feeWaived":false,"source":"app","invoiceId":"d1d74528-6521-4fee-a5a4-d85173a19403","packageUseId":null,"packageSession":null,"history":[{"action":"book","by":"08727891-330c-52d5-ad43-20e3e9404fbc","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":null,"to":"scheduled"},{"action":"complete","by":"08727891-330c-52d5-ad43-20e3e9404fbc","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":"scheduled","to":"completed"},{"action":"invoice","by":"08727891-330c-52d5-ad43-20e3e9404fbc","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":"completed","to":"completed"}],"updatedAt":"2027-01-10T07:00:00.000Z"}]}
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	14	2027-01-10 07:00:00+00	{invoices,payments}	2	08727891-330c-52d5-ad43-20e3e9404fbc	04576d3b-1a82-4136-893e-239ce5ab181a	XrjRDfIgC7cINOL81WSxpljcFJyY7GIKDSocZeJxPow	{"payments":[{"id":"995aa8db-57fb-4f2d-9864-4e63f53975fe","version":14,"clientId":"fd8cf260-4fd6-4b47-b970-d410d5c741ee","practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","invoiceId":"d1d74528-6521-4fee-a5a4-d85173a19403","amount":40000,"split":[{"appointmentId":"25da5fb5-fec9-4411-b9f3-5dab61dd401a","serviceId":"8a221187-ac22-52f5-b799-749b570b85cb","amount":40000}],"method":"card","paidAt":"2027-01-10T07:00:00.000Z","day":"2027-01-10","createdBy":"08727891-330c-52d5-ad43-20e3e9404fbc"}],"invoices":[{"id":"d1d74528-6521-4fee-a5a4-d85173a19403","version":14,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","clientId":"fd8cf260-4fd6-4b47-b970-d410d5c741ee","appointmentIds":["25da5fb5-fec9-4411-b9f3-5dab61dd401a"],"lines":[{"day":"2027-01-10","kind":"session","start":"2027-01-10T09:00:00.000Z","amount":50000,"serviceId":"8a221187-ac22-52f5-b799-749b570b85cb","serviceName":"Individual therapy","appointmentId":"25da5fb5-fec9-4411-b9f3-5dab61dd401a"}],"number":"INV-00001","total":50000,"paid":40000,"status":"partial","issuedAt":"2027-01-10T07:00:00.000Z","day":"2027-01-10","voidReason":null}]}
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	15	2027-01-10 07:00:00+00	{invoices,payments}	2	08727891-330c-52d5-ad43-20e3e9404fbc	f983b97a-d68d-4dcf-8a41-9d3a5de5e002	d-9g1T-7DvZ2FDVYS_ftp3eUa_j5bGRlTgtfC7WPJuo	{"payments":[{"id":"e7c80457-94c8-4d1a-a897-11d04c8d19b2","version":15,"clientId":"fd8cf260-4fd6-4b47-b970-d410d5c741ee","practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","invoiceId":"d1d74528-6521-4fee-a5a4-d85173a19403","amount":100,"split":[{"appointmentId":"25da5fb5-fec9-4411-b9f3-5dab61dd401a","serviceId":"8a221187-ac22-52f5-b799-749b570b85cb","amount":100}],"method":"card","paidAt":"2027-01-10T07:00:00.000Z","day":"2027-01-10","createdBy":"08727891-330c-52d5-ad43-20e3e9404fbc"}],"invoices":[{"id":"d1d74528-6521-4fee-a5a4-d85173a19403","version":15,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","clientId":"fd8cf260-4fd6-4b47-b970-d410d5c741ee","appointmentIds":["25da5fb5-fec9-4411-b9f3-5dab61dd401a"],"lines":[{"day":"2027-01-10","kind":"session","start":"2027-01-10T09:00:00.000Z","amount":50000,"serviceId":"8a221187-ac22-52f5-b799-749b570b85cb","serviceName":"Individual therapy","appointmentId":"25da5fb5-fec9-4411-b9f3-5dab61dd401a"}],"number":"INV-00001","total":50000,"paid":40100,"status":"partial","issuedAt":"2027-01-10T07:00:00.000Z","day":"2027-01-10","voidReason":null}]}
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	16	2027-01-10 07:00:00+00	{invoices}	2	08727891-330c-52d5-ad43-20e3e9404fbc	0e4ef2c9-c4bd-468d-97af-7104963c95a3	ESsBOO9VPJkLVlJoLrNrAkC_bt2sDaYFh4BdHazWfxM	{"invoices":[{"id":"d1d74528-6521-4fee-a5a4-d85173a19403","version":16,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","clientId":"fd8cf260-4fd6-4b47-b970-d410d5c741ee","appointmentIds":["25da5fb5-fec9-4411-b9f3-5dab61dd401a"],"lines":[{"day":"2027-01-10","kind":"session","start":"2027-01-10T09:00:00.000Z","amount":50000,"serviceId":"8a221187-ac22-52f5-b799-749b570b85cb","serviceName":"Individual therapy","appointmentId":"25da5fb5-fec9-4411-b9f3-5dab61dd401a"}],"number":"INV-00001","total":50000,"paid":40000,"status":"partial","issuedAt":"2027-01-10T07:00:00.000Z","day":"2027-01-10","voidReason":null}],"removed":[{"table":"payments","id":"e7c80457-94c8-4d1a-a897-11d04c8d19b2","version":16}]}
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	17	2027-01-10 07:00:00+00	{leaves}	1	08727891-330c-52d5-ad43-20e3e9404fbc	5349b984-d735-4936-97d6-5762e2c76189	yo0EbMR4uiSWamaFiKmHnyGMM9wxM6-K0cTsglZvYrw	{"leaves":[{"id":"160881bd-61fd-49d9-9a29-029ec10384c5","version":17,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":null,"from":"2027-02-05","to":"2027-02-06","reason":"Course"}]}
-2b7ba1a7-e012-5b49-b4b2-8cac07c25641	18	2027-01-10 07:00:00+00	{slotOverrides}	2	08727891-330c-52d5-ad43-20e3e9404fbc	a7b9fdbf-62e6-422b-af3c-c75518bf224f	ED2YO5J6XCIwoKcPxbpxAv7SfTAVgv9buA6Z-AItKYo	{"slotOverrides":[{"id":"8fb7ddb5-9b3b-4930-b260-bf2ff3dae172","version":18,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"84848d2d-2fa2-55a3-a17f-b3c1d2deb719","start":"2027-01-13T11:00:00.000Z","end":"2027-01-13T12:00:00.000Z","kind":"blocked","label":null,"seriesId":"8fb7ddb5-9b3b-4930-b260-bf2ff3dae172","repeat":null},{"id":"57388fbc-9c85-5321-a468-05ef277642f6","version":18,"practitionerId":"08727891-330c-52d5-ad43-20e3e9404fbc","branchId":"e0dc00fc-8cc5-5873-b925-d96088765303","start":"2027-01-13T11:00:00.000Z","end":"2027-01-13T12:00:00.000Z","kind":"blocked","label":null,"seriesId":"8fb7ddb5-9b3b-4930-b260-bf2ff3dae172","repeat":null}]}
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	1	2027-01-10 07:00:00+00	{businesses,branches,services,practitioners}	8	\N	\N	\N	\N
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	2	2027-01-10 07:00:00+00	{workingHours}	7	4fbffa29-cc2f-50b6-8985-fccaf8016450	a8685467-befa-44fa-a30a-6c5549c05b05	g6SeVNLMfQhjxmbRgJhO8c1iXb-rNCrdtpIJZ5A43kw	{"workingHours":[{"id":"5fc4d940-18e5-5a93-b7e5-b748180691fb","version":2,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":0,"start":"09:00","end":"18:00"},{"id":"20618b41-1937-574d-bb01-f8921f2bc5ee","version":2,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":1,"start":"09:00","end":"18:00"},{"id":"68223867-641b-5995-85db-bef02777f896","version":2,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":2,"start":"09:00","end":"18:00"},{"id":"90dd6e8e-8c5c-5a54-87fc-865696f79a48","version":2,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":3,"start":"09:00","end":"18:00"},{"id":"cb1fe5d0-896e-5fab-950e-6d4c9fa025b7","version":2,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":4,"start":"09:00","end":"18:00"},{"id":"636244ec-80d1-508c-88de-c9ac7fe26f1c","version":2,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":5,"start":"09:00","end":"18:00"},{"id":"9deac23d-eabb-5538-9e86-0cc60be90eff","version":2,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":6,"start":"09:00","end":"18:00"}]}
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	3	2027-01-10 07:00:00+00	{workingHours}	7	4fbffa29-cc2f-50b6-8985-fccaf8016450	6289fdcf-b3b8-4ecc-8456-1b8bfd418730	DadD-EWNY54CS_1cmKx8HGtqQPN6tmkbJnRG-vmb27c	{"workingHours":[{"id":"ec070e21-eb8e-565f-8fc6-ad6e706c6844","version":3,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"637ff80c-33fb-5c72-ad20-4a539161902c","weekday":0,"start":"09:00","end":"18:00"},{"id":"b03de931-b3b3-586d-aa48-f8d3fda63b1f","version":3,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"637ff80c-33fb-5c72-ad20-4a539161902c","weekday":1,"start":"09:00","end":"18:00"},{"id":"7d6db937-2502-5e63-bbe1-d231a3021c86","version":3,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"637ff80c-33fb-5c72-ad20-4a539161902c","weekday":2,"start":"09:00","end":"18:00"},{"id":"2d1cc581-5e24-501f-9b15-85765274ba90","version":3,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"637ff80c-33fb-5c72-ad20-4a539161902c","weekday":3,"start":"09:00","end":"18:00"},{"id":"99f93730-38bc-5011-b298-a230708d5094","version":3,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"637ff80c-33fb-5c72-ad20-4a539161902c","weekday":4,"start":"09:00","end":"18:00"},{"id":"ccc3f4fd-7091-548e-8cf1-4ac819ffd44d","version":3,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"637ff80c-33fb-5c72-ad20-4a539161902c","weekday":5,"start":"09:00","end":"18:00"},{"id":"0f29ad0f-9bca-5d52-85c9-847676c0359b","version":3,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"637ff80c-33fb-5c72-ad20-4a539161902c","weekday":6,"start":"09:00","end":"18:00"}]}
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	4	2027-01-10 07:00:00+00	{workingHours}	7	8c572529-14ed-5a1b-bb91-6db9108b48c5	99b76220-db42-43d8-a273-dc213275db53	g6SeVNLMfQhjxmbRgJhO8c1iXb-rNCrdtpIJZ5A43kw	{"workingHours":[{"id":"06751506-7193-5dd2-a2c2-7ade05ebccc4","version":4,"practitionerId":"8c572529-14ed-5a1b-bb91-6db9108b48c5","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":0,"start":"09:00","end":"18:00"},{"id":"1025b3cd-6e5b-51a1-a2df-07d84df8be46","version":4,"practitionerId":"8c572529-14ed-5a1b-bb91-6db9108b48c5","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":1,"start":"09:00","end":"18:00"},{"id":"7c0ca350-8196-5358-b108-0242286a8250","version":4,"practitionerId":"8c572529-14ed-5a1b-bb91-6db9108b48c5","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":2,"start":"09:00","end":"18:00"},{"id":"8aca5725-f91b-5c6d-b1d3-f6465c3d0676","version":4,"practitionerId":"8c572529-14ed-5a1b-bb91-6db9108b48c5","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":3,"start":"09:00","end":"18:00"},{"id":"4fcd7fc8-1828-55ba-9523-c18ebdccfe6f","version":4,"practitionerId":"8c572529-14ed-5a1b-bb91-6db9108b48c5","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":4,"start":"09:00","end":"18:00"},{"id":"4a475e8b-d0a0-5249-9da3-b675d2d59718","version":4,"practitionerId":"8c572529-14ed-5a1b-bb91-6db9108b48c5","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":5,"start":"09:00","end":"18:00"},{"id":"1e509191-e2a6-5323-a6e2-1988be2667a6","version":4,"practitionerId":"8c572529-14ed-5a1b-bb91-6db9108b48c5","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":6,"start":"09:00","end":"18:00"}]}
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	5	2027-01-10 07:00:00+00	{workingHours}	7	53c86daf-e284-5cfa-b3e9-174b55285765	6ab0b5b7-23c6-4b1c-9fcf-70ef627a18af	g6SeVNLMfQhjxmbRgJhO8c1iXb-rNCrdtpIJZ5A43kw	{"workingHours":[{"id":"70e200b3-51c2-5675-a5f1-67322483cb8c","version":5,"practitionerId":"53c86daf-e284-5cfa-b3e9-174b55285765","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":0,"start":"09:00","end":"18:00"},{"id":"630e838a-10cf-54a9-8593-7bc739e452a9","version":5,"practitionerId":"53c86daf-e284-5cfa-b3e9-174b55285765","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":1,"start":"09:00","end":"18:00"},{"id":"294704f9-932d-556a-a66f-7b346b9e1233","version":5,"practitionerId":"53c86daf-e284-5cfa-b3e9-174b55285765","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":2,"start":"09:00","end":"18:00"},{"id":"3f2474e3-2b57-522c-867e-b0c4d80a07c6","version":5,"practitionerId":"53c86daf-e284-5cfa-b3e9-174b55285765","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":3,"start":"09:00","end":"18:00"},{"id":"a9ba44a8-22b9-5901-8dd1-64a6ac831f0e","version":5,"practitionerId":"53c86daf-e284-5cfa-b3e9-174b55285765","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":4,"start":"09:00","end":"18:00"},{"id":"3afb72c7-b963-5056-9b2c-18c95eef23cd","version":5,"practitionerId":"53c86daf-e284-5cfa-b3e9-174b55285765","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":5,"start":"09:00","end":"18:00"},{"id":"8444585d-2676-53d3-8937-a68943216c72","version":5,"practitionerId":"53c86daf-e284-5cfa-b3e9-174b55285765","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","weekday":6,"start":"09:00","end":"18:00"}]}
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	6	2027-01-10 07:00:00+00	{clients}	1	4fbffa29-cc2f-50b6-8985-fccaf8016450	1b094102-aae8-4db8-87f8-678bde4c5afa	6Zn0gLTgWPlC7ECGnGnec2DBqztc311ffImsnFlp_KM	{"clients":[{"id":"8e238773-3044-47f6-a624-89f99677a7b3","version":6,"name":"Ayla Demir","phone":"(202) 555-0142","email":null,"notes":"Prefers mornings","status":"active","businessId":"3516e1be-7938-5da7-b5eb-43aa73c6f4a5","createdAt":"2027-01-10T07:00:00.000Z","createdBy":"4fbffa29-cc2f-50b6-8985-fccaf8016450"}]}
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	7	2027-01-10 07:00:00+00	{trainings,badges}	2	\N	\N	\N	\N
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	8	2027-01-10 07:00:00+00	{specialPrices}	1	4fbffa29-cc2f-50b6-8985-fccaf8016450	c181fcc2-6eb2-4c46-962b-64271a1ab49f	HgLinEObCw3c4XHFf3mz9c-A-p3YPaoLMXt3n4xi2zA	{"specialPrices":[{"clientId":"8e238773-3044-47f6-a624-89f99677a7b3","serviceId":"0690acbd-ff4e-5f55-bf5e-9e67804ea194","amount":50000,"endDate":null,"id":"31b9d679-adf9-5448-b222-32e6253c2a7f","version":8}]}
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	9	2027-01-10 07:00:00+00	{packages}	1	\N	\N	\N	\N
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	10	2027-01-10 07:00:00+00	{clients,attendance,appointments,notifications}	4	\N	\N	\N	\N
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	11	2027-01-10 07:00:00+00	{attendance,appointments}	2	4fbffa29-cc2f-50b6-8985-fccaf8016450	93c211ab-0bda-4dd9-99f0-ac0d13ff6236	XU0MPLkK_EjJrtvoVBJlkM5owKNdofjd665GMsh1nGw	{"appointments":[{"id":"241ffec5-32eb-4093-91eb-5f0fc0877e06","version":11,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","clientId":"8e238773-3044-47f6-a624-89f99677a7b3","serviceId":"0690acbd-ff4e-5f55-bf5e-9e67804ea194","start":"2027-01-10T09:00:00.000Z","end":"2027-01-10T10:00:00.000Z","day":"2027-01-10","price":50000,"priceSource":"special","status":"scheduled","source":"app","ending":null,"feeWaived":false,"invoiceId":null,"packageUseId":null,"packageSession":null,"history":[{"action":"book","by":"4fbffa29-cc2f-50b6-8985-fccaf8016450","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":null,"to":"scheduled"}],"updatedAt":"2027-01-10T07:00:00.000Z"}],"attendance":[{"id":"13ef081f-3804-594f-acf7-ec35302a6f39","version":11,"clientId":"8e238773-3044-47f6-a624-89f99677a7b3","practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","attended":0,"missed":0,"fees":[]}]}
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	12	2027-01-10 07:00:00+00	{attendance,appointments}	2	4fbffa29-cc2f-50b6-8985-fccaf8016450	51fe4023-d266-436d-a656-7f9a6590f816	DbSgpvGzz57dN8jN6r2diN46Zdc5DtjY6QIxJxnxwNU	{"appointments":[{"id":"241ffec5-32eb-4093-91eb-5f0fc0877e06","version":12,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","start":"2027-01-10T09:00:00.000Z","end":"2027-01-10T10:00:00.000Z","clientId":"8e238773-3044-47f6-a624-89f99677a7b3","serviceId":"0690acbd-ff4e-5f55-bf5e-9e67804ea194","day":"2027-01-10","price":50000,"priceSource":"special","status":"completed","ending":null,"feeWaived":false,"source":"app","invoiceId":null,"packageUseId":null,"packageSession":null,"history":[{"action":"book","by":"4fbffa29-cc2f-50b6-8985-fccaf8016450","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":null,"to":"scheduled"},{"action":"complete","by":"4fbffa29-cc2f-50b6-8985-fccaf8016450","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":"scheduled","to":"completed"}],"updatedAt":"2027-01-10T07:00:00.000Z"}],"attendance":[{"id":"13ef081f-3804-594f-acf7-ec35302a6f39","version":12,"clientId":"8e238773-3044-47f6-a624-89f99677a7b3","practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","attended":1,"missed":0,"fees":[]}]}
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	13	2027-01-10 07:00:00+00	{invoices,appointments}	2	4fbffa29-cc2f-50b6-8985-fccaf8016450	0e2b530e-0005-49ee-8201-2fd10464b7b5	5GxjFfRs1GMwkeObRsxYPhMwadc--680fHC84SZBJuo	{"invoices":[{"id":"d42e2597-1b43-43d9-bfa8-d755a75132b8","version":13,"clientId":"8e238773-3044-47f6-a624-89f99677a7b3","practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","appointmentIds":["241ffec5-32eb-4093-91eb-5f0fc0877e06"],"lines":[{"appointmentId":"241ffec5-32eb-4093-91eb-5f0fc0877e06","serviceId":"0690acbd-ff4e-5f55-bf5e-9e67804ea194","serviceName":"Individual therapy","start":"2027-01-10T09:00:00.000Z","day":"2027-01-10","kind":"session","amount":50000}],"number":"INV-00001","total":50000,"paid":0,"status":"unpaid","issuedAt":"2027-01-10T07:00:00.000Z","day":"2027-01-10","voidReason":null}],"appointments":[{"id":"241ffec5-32eb-4093-91eb-5f0fc0877e06","version":13,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","start":"2027-01-10T09:00:00.000Z","end":"2027-01-10T10:00:00.000Z","clientId":"8e238773-3044-47f6-a624-89f99677a7b3","serviceId":"0690acbd-ff4e-5f55-bf5e-9e67804ea194","day":"2027-01-10","price":50000,"priceSource":"special","status":"completed","ending":null,"feeWaived":false,"source":"app","invoiceId":"d42e2597-1b43-43d9-bfa8-d755a75132b8","packageUseId":null,"packageSession":null,"history":[{"action":"book","by":"4fbffa29-cc2f-50b6-8985-fccaf8016450","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":null,"to":"scheduled"},{"action":"complete","by":"4fbffa29-cc2f-50b6-8985-fccaf8016450","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":"scheduled","to":"completed"},{"action":"invoice","by":"4fbffa29-cc2f-50b6-8985-fccaf8016450","at":"2027-01-10T07:00:00.000Z","receivedAt":"2027-01-10T07:00:00.000Z","from":"completed","to":"completed"}],"updatedAt":"2027-01-10T07:00:00.000Z"}]}
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	14	2027-01-10 07:00:00+00	{invoices,payments}	2	4fbffa29-cc2f-50b6-8985-fccaf8016450	d20cc3be-aec3-4f59-920a-d3657fa06bdd	mA6BCNnG8ZM9pJ-VFn9X1rs1bRKXrxauO11TbiOJKK4	{"payments":[{"id":"62142e76-780e-4a85-816d-466b88033904","version":14,"clientId":"8e238773-3044-47f6-a624-89f99677a7b3","practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","invoiceId":"d42e2597-1b43-43d9-bfa8-d755a75132b8","amount":40000,"split":[{"appointmentId":"241ffec5-32eb-4093-91eb-5f0fc0877e06","serviceId":"0690acbd-ff4e-5f55-bf5e-9e67804ea194","amount":40000}],"method":"card","paidAt":"2027-01-10T07:00:00.000Z","day":"2027-01-10","createdBy":"4fbffa29-cc2f-50b6-8985-fccaf8016450"}],"invoices":[{"id":"d42e2597-1b43-43d9-bfa8-d755a75132b8","version":14,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","clientId":"8e238773-3044-47f6-a624-89f99677a7b3","appointmentIds":["241ffec5-32eb-4093-91eb-5f0fc0877e06"],"lines":[{"day":"2027-01-10","kind":"session","start":"2027-01-10T09:00:00.000Z","amount":50000,"serviceId":"0690acbd-ff4e-5f55-bf5e-9e67804ea194","serviceName":"Individual therapy","appointmentId":"241ffec5-32eb-4093-91eb-5f0fc0877e06"}],"number":"INV-00001","total":50000,"paid":40000,"status":"partial","issuedAt":"2027-01-10T07:00:00.000Z","day":"2027-01-10","voidReason":null}]}
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	15	2027-01-10 07:00:00+00	{invoices,payments}	2	4fbffa29-cc2f-50b6-8985-fccaf8016450	d8698936-e785-4774-ae0c-db345708c646	zZeUMy2WcHdmFufDs8rifr0XjhumpKpg0qZO6Afb7Tc	{"payments":[{"id":"3bbcff2d-b3c9-4b22-9ee7-55db1ecdfdde","version":15,"clientId":"8e238773-3044-47f6-a624-89f99677a7b3","practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","invoiceId":"d42e2597-1b43-43d9-bfa8-d755a75132b8","amount":100,"split":[{"appointmentId":"241ffec5-32eb-4093-91eb-5f0fc0877e06","serviceId":"0690acbd-ff4e-5f55-bf5e-9e67804ea194","amount":100}],"method":"card","paidAt":"2027-01-10T07:00:00.000Z","day":"2027-01-10","createdBy":"4fbffa29-cc2f-50b6-8985-fccaf8016450"}],"invoices":[{"id":"d42e2597-1b43-43d9-bfa8-d755a75132b8","version":15,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","clientId":"8e238773-3044-47f6-a624-89f99677a7b3","appointmentIds":["241ffec5-32eb-4093-91eb-5f0fc0877e06"],"lines":[{"day":"2027-01-10","kind":"session","start":"2027-01-10T09:00:00.000Z","amount":50000,"serviceId":"0690acbd-ff4e-5f55-bf5e-9e67804ea194","serviceName":"Individual therapy","appointmentId":"241ffec5-32eb-4093-91eb-5f0fc0877e06"}],"number":"INV-00001","total":50000,"paid":40100,"status":"partial","issuedAt":"2027-01-10T07:00:00.000Z","day":"2027-01-10","voidReason":null}]}
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	16	2027-01-10 07:00:00+00	{invoices}	2	4fbffa29-cc2f-50b6-8985-fccaf8016450	a1e34f2a-d910-48ac-82fd-bab1f4d01fa7	XvHKWgyRKgmr-I-CRplbTMdtWEjSntGCCttvrCsQ9yM	{"invoices":[{"id":"d42e2597-1b43-43d9-bfa8-d755a75132b8","version":16,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","clientId":"8e238773-3044-47f6-a624-89f99677a7b3","appointmentIds":["241ffec5-32eb-4093-91eb-5f0fc0877e06"],"lines":[{"day":"2027-01-10","kind":"session","start":"2027-01-10T09:00:00.000Z","amount":50000,"serviceId":"0690acbd-ff4e-5f55-bf5e-9e67804ea194","serviceName":"Individual therapy","appointmentId":"241ffec5-32eb-4093-91eb-5f0fc0877e06"}],"number":"INV-00001","total":50000,"paid":40000,"status":"partial","issuedAt":"2027-01-10T07:00:00.000Z","day":"2027-01-10","voidReason":null}],"removed":[{"table":"payments","id":"3bbcff2d-b3c9-4b22-9ee7-55db1ecdfdde","version":16}]}
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	17	2027-01-10 07:00:00+00	{leaves}	1	4fbffa29-cc2f-50b6-8985-fccaf8016450	90bea876-11b1-42f8-af91-172de29da342	bGSPvvLQQBWHn6TRCvLECfUP2DF6EQImRln48rV9bT0	{"leaves":[{"id":"16e4100e-4ab7-4e28-bd73-464149392c4b","version":17,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":null,"from":"2027-02-05","to":"2027-02-06","reason":"Course"}]}
+3516e1be-7938-5da7-b5eb-43aa73c6f4a5	18	2027-01-10 07:00:00+00	{slotOverrides}	2	4fbffa29-cc2f-50b6-8985-fccaf8016450	195761c2-73ba-4f3c-99b6-057e9ab1d8a9	eZIXFcIrCi3nh-tmRhFaqNfvay5gc_lu2W2mwNGOmyE	{"slotOverrides":[{"id":"40208541-39ed-4eaf-b3b7-1b4f9f9ddb28","version":18,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"fcdc868b-1f61-530e-be6b-e3f86781945e","start":"2027-01-13T11:00:00.000Z","end":"2027-01-13T12:00:00.000Z","kind":"blocked","label":null,"seriesId":"40208541-39ed-4eaf-b3b7-1b4f9f9ddb28","repeat":null},{"id":"e5913085-225d-530d-8cb9-e9184a51bfab","version":18,"practitionerId":"4fbffa29-cc2f-50b6-8985-fccaf8016450","branchId":"637ff80c-33fb-5c72-ad20-4a539161902c","start":"2027-01-13T11:00:00.000Z","end":"2027-01-13T12:00:00.000Z","kind":"blocked","label":null,"seriesId":"40208541-39ed-4eaf-b3b7-1b4f9f9ddb28","repeat":null}]}
 \.
 
 SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);

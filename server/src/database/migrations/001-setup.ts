@@ -48,6 +48,7 @@ CREATE TABLE practitioners (
   email text NOT NULL,
   role text NOT NULL,
   "branchIds" uuid[] NOT NULL,
+  "retiredBranchIds" uuid[] NOT NULL,
   "biometricEnabled" boolean NOT NULL,
   "summaryTime" text NOT NULL,
   "courseReminder" text NOT NULL,
