@@ -7,6 +7,8 @@ process.env.TZ = 'Pacific/Chatham';
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
+    // Each worker opens connection pools, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
     projects: [
       {
         extends: true,
