@@ -4,7 +4,7 @@ import { groupRows, listRows, type Changes, type Removal, type TableRow } from '
 import type { RowReader } from '../rows/reader';
 import type { Appointment, Busy, Placed, Practitioner } from '../rows/tables';
 
-export type Viewer = Pick<Practitioner, 'id' | 'role' | 'branchIds'>;
+export type Viewer = Pick<Practitioner, 'id' | 'role' | 'branchIds' | 'retiredBranchIds'>;
 
 /** Oneself, or for a manager anyone who shares a branch with them. */
 export function actsFor(viewer: Viewer, other: Viewer | undefined): boolean {
@@ -13,10 +13,14 @@ export function actsFor(viewer: Viewer, other: Viewer | undefined): boolean {
   return viewer.role === 'manager' && other.branchIds.some((id) => viewer.branchIds.includes(id));
 }
 
-/** Whether sessions and money of this practitioner at this branch are the viewer's to see. */
+/**
+ * Whether sessions and money of this practitioner at this branch are the viewer's to see. A manager
+ * keeps access to a retired branch, so that its revenue and debts stay in their reports.
+ */
 export function oversees(viewer: Viewer, { practitionerId, branchId }: Placed): boolean {
   if (practitionerId === viewer.id) return true;
-  return viewer.role === 'manager' && viewer.branchIds.includes(branchId);
+  if (viewer.role !== 'manager') return false;
+  return viewer.branchIds.includes(branchId) || viewer.retiredBranchIds.includes(branchId);
 }
 
 /** The branches at which the viewer may act for a practitioner. */

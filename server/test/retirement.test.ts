@@ -29,22 +29,24 @@ describe.each([
     (file) => setBranches(file, 'maya', ['main']),
     '409 notAtBranch',
   ],
-])('after %s, a request', (description, editFile, expectedRefusal) => {
+])('after %s, a request', (_, editFile, expectedRefusal) => {
   async function createRequest() {
     const clinic = await createClinicWithManagedAnnex();
     const { id } = await clinic.requested('2027-01-11 10:00', { branch: 'annex' });
     await clinic.change(editFile);
-    return { id, caller: editFile === retireAnnex ? clinic.maya : clinic.ruth };
+    return { id, manager: clinic.ruth };
   }
 
   test.each(['accept', 'move'])('is refused by %s', async (type) => {
-    const { id, caller } = await createRequest();
-    expect(await caller.verdict(type, { id, start: at('2027-01-12 10:00') })).toBe(expectedRefusal);
+    const { id, manager } = await createRequest();
+    expect(await manager.verdict(type, { id, start: at('2027-01-12 10:00') })).toBe(
+      expectedRefusal,
+    );
   });
 
   test('can be declined', async () => {
-    const { id, caller } = await createRequest();
-    expect(await caller.verdict('decline', { id, reason: 'No longer offered' })).toBe('200');
+    const { id, manager } = await createRequest();
+    expect(await manager.verdict('decline', { id, reason: 'No longer offered' })).toBe('200');
   });
 });
 
@@ -55,4 +57,54 @@ test('a booking at a retired branch is refused as retired', async () => {
   const input = booking('2027-01-11 10:00', { branchId: ids.annex });
 
   expect(await maya.verdict('book', input)).toBe('409 retired');
+});
+
+describe('the history of a retired branch', () => {
+  async function createRetiredInvoice(clinic) {
+    const invoice = await clinic.invoice('2027-01-11 10:00', { branchId: clinic.ids.annex });
+    await clinic.maya.run('addPayment', clinic.payment(invoice, 40000));
+    await clinic.change(retireAnnex);
+    return invoice;
+  }
+
+  test("stays in its manager's reports, also after a later file", async () => {
+    const clinic = await createClinicWithManagedAnnex();
+    await createRetiredInvoice(clinic);
+    await clinic.change((file) => (file.bufferMinutes = 30));
+
+    expect(await clinic.ruth.read('/reports', reportQuery)).toMatchObject({
+      billed: 70000,
+      earned: 40000,
+      outstanding: 30000,
+    });
+  });
+
+  test('accepts payments from its manager', async () => {
+    const clinic = await createClinicWithManagedAnnex();
+    const invoice = await createRetiredInvoice(clinic);
+
+    const { invoices } = await clinic.ruth.run('addPayment', clinic.payment(invoice, 30000));
+
+    expect(invoices[0].status).toBe('paid');
+  });
+
+  test('stays hidden from a manager of another branch', async () => {
+    const clinic = await makeClinic(server);
+    await createRetiredInvoice(clinic);
+
+    expect((await clinic.ruth.read('/reports', reportQuery)).billed).toBe(0);
+  });
+
+  test("leaves its manager's phone when the branch is restored without that manager", async () => {
+    const clinic = await createClinicWithManagedAnnex();
+    const { ruth } = clinic;
+    const { id } = await createRetiredInvoice(clinic);
+    await ruth.pull();
+    expect(ruth.rows.get('invoices', id)).toBeDefined();
+
+    await clinic.change((file) => (file.branches = businessFile().branches));
+    await ruth.pull();
+
+    expect(ruth.rows.get('invoices', id)).toBeUndefined();
+  });
 });
