@@ -6,12 +6,10 @@ import { RowStore } from './RowStore';
 
 const ids = fc.constantFrom('a', 'b', 'c', 'd', 'e');
 const practitionerIds = fc.constantFrom('p1', 'p2');
-const spans = fc
-  .tuple(fc.nat(96), fc.integer({ min: 1, max: 60 }))
-  .map(([startHour, hours]) => ({
-    start: startHour * HOUR_MS,
-    end: (startHour + hours) * HOUR_MS,
-  }));
+const spans = fc.tuple(fc.nat(96), fc.integer({ min: 1, max: 60 })).map(([startHour, hours]) => ({
+  start: startHour * HOUR_MS,
+  end: (startHour + hours) * HOUR_MS,
+}));
 const operationLists = fc.array(
   fc.record({
     type: fc.constantFrom('put', 'put', 'remove', 'query'),
