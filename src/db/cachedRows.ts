@@ -2,7 +2,9 @@ import { RowStore, tables, type Changes, type Id, type Table, type Tables } from
 import type { SqlConnection } from '@/services/device';
 
 // Rows cross to SQLite and back as a few long JSON texts. One call per row is many times slower.
-const BATCH = 2000;
+const ROWS_PER_READ = 2000;
+// Smaller, because a first load is saved while the agenda is in use, and `stringify` blocks input.
+const ROWS_PER_WRITE = 250;
 
 interface Batch {
   kind: Table;
@@ -14,7 +16,7 @@ interface Batch {
 const READ_BATCH = `
   SELECT kind, max(seq) AS last, '[' || group_concat(json) || ']' AS json
   FROM (SELECT seq, kind, json FROM cached_rows NOT INDEXED
-        WHERE seq > ? AND account_id = ? ORDER BY seq LIMIT ${BATCH})
+        WHERE seq > ? AND account_id = ? ORDER BY seq LIMIT ${ROWS_PER_READ})
   GROUP BY kind`;
 
 const WRITE_BATCH = `
@@ -52,8 +54,8 @@ export async function writeRows(
   }
   for (const table of tables) {
     const rows = changes[table] ?? [];
-    for (let first = 0; first < rows.length; first += BATCH) {
-      const json = JSON.stringify(rows.slice(first, first + BATCH));
+    for (let first = 0; first < rows.length; first += ROWS_PER_WRITE) {
+      const json = JSON.stringify(rows.slice(first, first + ROWS_PER_WRITE));
       await sql.runAsync(WRITE_BATCH, [accountId, table, json]);
     }
   }
