@@ -64,3 +64,10 @@ test('/live accepts the bare token as its first message', async () => {
   const { messages } = await clinic.maya.listen(`${clinic.maya.token}\n`);
   expect(messages).toEqual([{ version: expect.any(Number) }]);
 });
+
+test('an unknown route returns 404 for a body of any content type', async () => {
+  const reply = await clinic.maya.request('POST', '/unknown', 'a=b', {
+    'content-type': 'text/plain',
+  });
+  expect(reply.status).toBe(404);
+});

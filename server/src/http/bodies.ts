@@ -54,8 +54,8 @@ export function acceptJsonBodies(fastify: FastifyInstance): void {
   fastify.addContentTypeParser(
     '*',
     { parseAs: 'buffer' },
-    async (_: FastifyRequest, bytes: Buffer) => {
-      if (bytes.length > 0) throw new UnsupportedMediaTypeException();
+    async ({ is404 }: FastifyRequest, bytes: Buffer) => {
+      if (bytes.length > 0 && !is404) throw new UnsupportedMediaTypeException();
       return {};
     },
   );
