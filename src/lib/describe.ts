@@ -45,14 +45,20 @@ export function describeMoneyMark(mark: MoneyMark, currency: string): string {
 const fieldFaults = Object.keys(fieldMessages) as (keyof typeof fieldMessages)[];
 
 /** What a schema says of a picker that was left empty. Zod's own messages begin with "Invalid". */
-const formatComplaints = [fieldMessages.day, fieldMessages.clock, fieldMessages.instant, 'Invalid'];
+const formatErrorPrefixes = [
+  fieldMessages.id,
+  fieldMessages.day,
+  fieldMessages.clock,
+  fieldMessages.instant,
+  'Invalid',
+];
 
 /** Translates a schema's message. A choice not yet made reads as missing, not as malformed. */
 export function describeFieldError(
   message: string = fieldMessages.required,
   value?: unknown,
 ): string {
-  const unchosen = !value && formatComplaints.some((complaint) => message.startsWith(complaint));
+  const unchosen = !value && formatErrorPrefixes.some((prefix) => message.startsWith(prefix));
   const fault = unchosen
     ? 'required'
     : fieldFaults.find((known) => fieldMessages[known] === message);
