@@ -1,4 +1,4 @@
-import type { Clock, Command } from '@hourwell/core';
+import { timeConflicts, type Clock, type Command, type Refusal } from '@hourwell/core';
 import { backOff } from './backOff';
 import type { Connection } from './Connection';
 import type { Ledger } from './Ledger';
@@ -97,8 +97,14 @@ export class SyncLoop {
         this.puller.noteReply(reply.body);
         this.ledger.confirm(command.key, reply.body);
       } else if (reply.kind === 'refused' && reply.status !== 429) {
-        this.refusals.record(command.key, reply.refusal);
+        await this.recordRefusal(command, reply.refusal);
       } else return command;
     }
+  }
+
+  private async recordRefusal({ key }: Command, refusal: Refusal): Promise<void> {
+    // A time conflict prompts for a new time at once, and stale rows would offer the taken one.
+    if (timeConflicts.includes(refusal.code)) await this.puller.pull();
+    if (!this.connection.closed) this.refusals.record(key, refusal);
   }
 }

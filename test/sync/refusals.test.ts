@@ -46,6 +46,18 @@ test('after a conflict only the commands that depend on it wait, also across a r
   expect(remedyOf(phone).kind).toBe('newTime');
 });
 
+test('the conflicting booking is on the phone by the time a conflict is shown', async () => {
+  const { phone, rival } = await paidSessionWithRival();
+  const rivalsWhileRefused = [];
+  phone.account.ledger.view.subscribe(({ rows, steps }) => {
+    if (steps.some(({ queued }) => queued.refusal))
+      rivalsWhileRefused.push(rows.get('appointments', rival.id));
+  });
+  await phone.setOnline(true);
+
+  expect(rivalsWhileRefused[0]).toEqual(rival);
+});
+
 test('a new time keeps the ids, takes a new key, and lets the waiting commands go on', async () => {
   const { server, practice, phone, booked, invoiceId } = await paidSessionWithRival();
   await phone.setOnline(true);
