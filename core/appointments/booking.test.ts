@@ -165,6 +165,14 @@ describe('moving', () => {
 });
 
 describe('requests', () => {
+  test('a request that a manager accepts for another time is notified as accepted', () => {
+    const practice = makePractice();
+    const { id } = practice.request('2027-01-11 10:00');
+    const input = { id, start: practice.at('2027-01-12 13:30') };
+    const { notifications } = practice.run('accept', input, { actor: practice.manager });
+    expect(notifications).toMatchObject([{ kind: 'appointmentChange', subject: 'accept' }]);
+  });
+
   test('Accept reruns the checks, and can take another time', () => {
     const p = makePractice();
     const { id, start, end } = p.request('2027-01-11 10:00');

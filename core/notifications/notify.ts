@@ -57,8 +57,15 @@ export function notifyOfChange(
   action: HistoryAction,
 ): void {
   if (context.actor?.id === practitionerId) return;
+  const notificationId = derivedId('notification', context.seed, id);
+  // Accepting for another time is a move and then an accept. The command is named after the last.
+  const earlier = context.rows.get('notifications', notificationId);
+  if (earlier) {
+    context.rows.put('notifications', { ...earlier, subject: action });
+    return;
+  }
   notify(context, {
-    id: derivedId('notification', context.seed, id),
+    id: notificationId,
     practitionerId,
     kind: action === 'request' ? 'request' : 'appointmentChange',
     refId: id,
