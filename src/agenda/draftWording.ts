@@ -18,19 +18,22 @@ function everyWeekday(weekday: number): string {
   return t('blocking.everyWeekday').split(' ')[weekday] ?? '';
 }
 
+function coversWholeDays(span: Span, zone: string): boolean {
+  return sameSpan(span, spanOfDays(daysOfSpan(span, zone), zone));
+}
+
 /** "14:00–15:30", "the whole day" or "7–9 Jan", to go within a sentence. */
 export function describeSpan(span: Span, zone: string): string {
   const days = daysOfSpan(span, zone);
   if (days.from !== days.to) return formatDayRange(days);
-  const whole = sameSpan(span, spanOfDays(days, zone));
-  return whole ? t('blocking.what.wholeDay') : formatClockRange(span, zone);
+  return coversWholeDays(span, zone) ? t('blocking.what.wholeDay') : formatClockRange(span, zone);
 }
 
 /** "14:00–15:30 · 1 h 30", "Whole day" or "7–9 Jan". */
 export function captionOfSpan(span: Span, zone: string): string {
   const days = daysOfSpan(span, zone);
   if (days.from !== days.to) return formatDayRange(days);
-  if (sameSpan(span, spanOfDays(days, zone))) return t('blocking.shortcuts.wholeDay');
+  if (coversWholeDays(span, zone)) return t('blocking.shortcuts.wholeDay');
   return dotted(formatClockRange(span, zone), formatDuration((span.end - span.start) / MINUTE_MS));
 }
 
@@ -63,9 +66,18 @@ export function describeRepeat(repeat: Repeat | null, first: Day, weekStartsOn: 
   });
 }
 
+/** "12:00–13:00 on 40 days". Without its times it would read as 40 whole days. */
+function describeOccurrences(span: Span, days: Day[], zone: string): string {
+  if (coversWholeDays(span, zone)) return describeDays(days);
+  return t('blocking.what.timesOnDays', {
+    times: formatClockRange(span, zone),
+    days: describeDays(days),
+  });
+}
+
 /** What a draft changes, for its button and its toast. */
 export function describeDraft({ span, following }: TimeDraft, days: Day[], zone: string): string {
-  if (days.length > 1) return describeDays(days);
+  if (days.length > 1) return describeOccurrences(span, days, zone);
   const what = describeSpan(span, zone);
   return following ? t('blocking.what.andFollowing', { what }) : what;
 }

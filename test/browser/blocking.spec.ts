@@ -182,7 +182,7 @@ test('a repeat shows its clash before saving, and the kept session is marked', a
   await phone.tap(/^Until:/);
   await phone.pickDay('2027-01-31');
   await phone.tap('Done');
-  await phone.tap('Block 4 days');
+  await phone.tap('Block 14:00–14:30 on 4 days');
   await expect
     .poll(() => stored(clinic))
     .toEqual(['07', '08', '21', '22'].map((date) => `01-${date} 14:00–14:30 Peer group`));

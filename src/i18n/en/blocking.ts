@@ -20,6 +20,7 @@ export const blocking = {
   what: {
     wholeDay: 'the whole day',
     weekdays: '{{count}} {{weekdays}}',
+    timesOnDays: '{{times}} on {{days}}',
     andFollowing: '{{what}} and following',
   },
   everyWeekday: 'Sundays Mondays Tuesdays Wednesdays Thursdays Fridays Saturdays',
