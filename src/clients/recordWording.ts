@@ -9,6 +9,7 @@ import {
   type Id,
   type Money,
   type Package,
+  type Payment,
   type SpecialPrice,
 } from '@hourwell/core';
 import type { Situation } from '@/appointments/steps';
@@ -36,6 +37,17 @@ export function describePackage(
       })
     : t('clients.package.lasting');
   return dotted(t('clients.package.used', { used, total }), expiry);
+}
+
+/** `payments` is sorted newest first. An amount spread over several invoices has a row for each. */
+function describeLastPayment(payments: readonly Payment[], currency: string): string[] {
+  const [latest] = payments;
+  if (!latest) return [];
+  const parts = payments.filter(
+    ({ paidAt, method }) => paidAt === latest.paidAt && method === latest.method,
+  );
+  const amount = formatMoney(sumMoney(parts.map((part) => part.amount)), currency);
+  return [t('clients.lastPayment', { amount, day: formatDay(latest.day, 'dateYear') })];
 }
 
 export interface RecordSummary {
@@ -69,11 +81,7 @@ export function summariesOf(
         : t('clients.nothingAhead'),
     ],
     invoices: [owed > 0 ? t('clients.owes', { amount: money(owed) }) : t('clients.allPaid')],
-    payments: records.payments
-      .slice(0, 1)
-      .map(({ amount, day }) =>
-        t('clients.lastPayment', { amount: money(amount), day: formatDay(day, 'dateYear') }),
-      ),
+    payments: describeLastPayment(records.payments, business.currency),
     packages:
       usable.length > 0
         ? usable.map((bought) => dotted(serviceOf(bought), describePackage(bought, today)))
