@@ -1,6 +1,13 @@
+import { grantPackage } from '@hourwell/core';
 import { describe, expect, it } from 'vitest';
 import { makePractice } from '../../core/test/practice';
-import { bookableServices, lastServiceId, recentClients, usualService } from './habits';
+import {
+  bookableServices,
+  findArrangedServiceId,
+  lastServiceId,
+  recentClients,
+  usualService,
+} from './habits';
 
 describe('what a new booking starts from', () => {
   it('offers whoever was seen or added last first, and no passive client', () => {
@@ -32,5 +39,32 @@ describe('what a new booking starts from', () => {
 
     rows.put('services', { ...couples, active: false });
     expect(lastServiceId(rows, client.id, me.id)).toBe(individual.id);
+  });
+});
+
+describe('findArrangedServiceId', () => {
+  function createPracticeWithSpecialPrice() {
+    const practice = makePractice();
+    const price = { clientId: practice.client.id, serviceId: practice.couples.id, amount: 50000 };
+    practice.run('setSpecialPrice', { ...price, endDate: '2027-01-31' });
+    return practice;
+  }
+
+  it('returns the service of a special price until its end date', () => {
+    const { rows, client, couples } = createPracticeWithSpecialPrice();
+    expect(findArrangedServiceId(rows, client.id, '2027-01-31')).toBe(couples.id);
+    expect(findArrangedServiceId(rows, client.id, '2027-02-01')).toBeUndefined();
+  });
+
+  it('prefers the service of a package', () => {
+    const { rows, client, individual, newId, asPlatform } = createPracticeWithSpecialPrice();
+    asPlatform(grantPackage, {
+      id: newId(),
+      clientId: client.id,
+      serviceId: individual.id,
+      totalSessions: 2,
+      expiresAt: null,
+    });
+    expect(findArrangedServiceId(rows, client.id, '2027-01-31')).toBe(individual.id);
   });
 });

@@ -1,9 +1,12 @@
 import {
   DAY_MS,
+  appliesOn,
   byStart,
+  isUsableOn,
   widen,
   type Appointment,
   type Client,
+  type Day,
   type Id,
   type Practitioner,
   type RowReader,
@@ -61,6 +64,19 @@ export function lastServiceId(rows: RowReader, clientId: Id, practitionerId: Id)
     .sort(byStart);
   const own = sessions.filter((session) => session.practitionerId === practitionerId);
   return (own.at(-1) ?? sessions.at(-1))?.serviceId;
+}
+
+/** The service of the client's usable package, or else of their current special price. */
+export function findArrangedServiceId(rows: RowReader, clientId: Id, day: Day): Id | undefined {
+  const packages = rows
+    .where('packages', 'clientId', clientId)
+    .filter((row) => isUsableOn(row, day));
+  const prices = rows
+    .where('specialPrices', 'clientId', clientId)
+    .filter((row) => appliesOn(row, day));
+  return [...packages, ...prices]
+    .map(({ serviceId }) => serviceId)
+    .find((serviceId) => rows.get('services', serviceId)?.active);
 }
 
 /** The one that the practitioner books most. */

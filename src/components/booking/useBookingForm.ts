@@ -3,7 +3,7 @@ import equal from 'fast-deep-equal/es6';
 import { useState } from 'react';
 import type { BookingLink } from '@/booking/bookingLink';
 import type { BookingWish, Planning } from '@/booking/bookingPlan';
-import { lastServiceId } from '@/booking/habits';
+import { findArrangedServiceId, lastServiceId } from '@/booking/habits';
 import { slotAt, type Slot } from '@/booking/slots';
 import { useNow } from '@/lib/useNow';
 import { useServices } from '@/services/services';
@@ -60,7 +60,9 @@ export function useBookingForm(
 
   const client = fields.clientId ? rows.get('clients', fields.clientId) : undefined;
   const serviceId =
-    fields.serviceId ?? (client && lastServiceId(rows, client.id, desk.practitionerId));
+    fields.serviceId ??
+    (client && lastServiceId(rows, client.id, desk.practitionerId)) ??
+    (client && findArrangedServiceId(rows, client.id, opened.day));
   const service = services.find(({ id }) => id === serviceId) ?? usual;
 
   return {
