@@ -61,3 +61,21 @@ test('a link to someone else’s invoice says that it is not available', async (
   const phone = await open(clinic.colleague, `/invoices/${(await clinic.invoice([session])).id}`);
   await expect(phone.text('It does not exist, or is not yours to see.')).toBeVisible();
 });
+
+for (const [canDeletePayment, expectedHint] of [
+  [true, 'To void this invoice, delete its payments first.'],
+  [false, 'your business does not allow deleting payments'],
+]) {
+  test.describe(`with canDeletePayment ${canDeletePayment}`, () => {
+    test.use({ settings: { canDeletePayment } });
+
+    test('an invoice with a payment says why it has no Void button', async ({ clinic, open }) => {
+      const session = await clinic.book(await clinic.addClient('Ayla Demir'), '10:00');
+      const invoice = await clinic.invoice([await clinic.complete(session)]);
+      await clinic.pay(invoice, 10000);
+      const phone = await open(clinic.me, `/invoices/${invoice.id}`);
+
+      await expect(phone.text(expectedHint)).toBeVisible();
+    });
+  });
+}

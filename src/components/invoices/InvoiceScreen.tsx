@@ -146,6 +146,15 @@ function InvoicePage({ invoice }: { invoice: Invoice }): ReactNode {
           <PaymentRow key={payment.id} onItsInvoice payment={payment} />
         ))}
       </RowGroup>
+      {payments.length > 0 && (
+        <AppText kind="caption" tone="soft">
+          {t(
+            business.canDeletePayment
+              ? 'invoices.void.deletePaymentsFirst'
+              : 'invoices.void.unavailable',
+          )}
+        </AppText>
+      )}
 
       {sheet === 'pay' && (
         <PaymentSheet clientId={clientId} invoiceId={id} onClose={() => setSheet(null)} />

@@ -19,6 +19,9 @@ export const invoices = {
     action: 'Void',
     title: 'Void invoice',
     about: 'It keeps its number and leaves every total. Its sessions can be invoiced again.',
+    deletePaymentsFirst: 'To void this invoice, delete its payments first.',
+    unavailable:
+      'This invoice cannot be voided, since your business does not allow deleting payments.',
     done: 'Invoice voided',
     notice: 'This invoice is void: {{reason}}',
     reasons: { slip: 'Issued by mistake', sessions: 'Wrong sessions', waived: 'Fee waived' },
