@@ -4,18 +4,22 @@ import { appSite } from './support/appSite';
 
 const desktop = { viewport: { width: 1440, height: 900 }, isMobile: false, hasTouch: false };
 
-test('on a desktop the app has a phone’s width, and the panel plays the booking platform', async ({
-  clinic,
-  open,
-  server,
-}) => {
-  const pages = await withPanelRoutes(appSite, {
+function createPanelSite(server, clinic) {
+  return withPanelRoutes(appSite, {
     admin: server.admin,
     file: clinic.file,
     inbox: [],
     serverUrl: server.url,
     setSignal() {},
   });
+}
+
+test('on a desktop the app has a phone’s width, and the panel plays the booking platform', async ({
+  clinic,
+  open,
+  server,
+}) => {
+  const pages = await createPanelSite(server, clinic);
   const { page } = await open(clinic.me, '/', {
     ...desktop,
     pages,
@@ -45,6 +49,17 @@ test('on a desktop the app has a phone’s width, and the panel plays the bookin
   await expect(app.getByRole('region', { name: 'System notification' })).toContainText(
     'Course reminder',
   );
+});
+
+test('the panel starts on the first day that has a free time', async ({ clinic, open, server }) => {
+  const leave = { id: clinic.newId(), from: '2027-01-08', to: '2027-01-10', reason: 'Holiday' };
+  await clinic.run('addLeave', leave);
+  const { page } = await open(null, '/', {
+    ...desktop,
+    pages: await createPanelSite(server, clinic),
+  });
+
+  await expect(page.getByLabel('Day', { exact: true })).toHaveValue('2027-01-11');
 });
 
 test('a second tab explains itself, and takes over when the first is closed', async ({
