@@ -2,6 +2,7 @@ import { isUsableOn, type Client, type Package } from '@hourwell/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   recordLists,
   recordsOf,
@@ -49,7 +50,8 @@ function RecordsPage({ client }: { client: Client }): ReactNode {
   if (list === 'special-prices') {
     return (
       <Page {...heading}>
-        {records[list].length === 0 && empty}
+        {/* Unwrapped, the empty state grows and pushes the Add row under any toast. */}
+        {records[list].length === 0 && <View>{empty}</View>}
         <SpecialPrices clientId={client.id} />
       </Page>
     );

@@ -6,7 +6,7 @@ export const clients = {
   status: { active: 'Active', passive: 'Passive' },
   first: {
     title: 'Add your first client',
-    text: 'Clients who request a time online are added by themselves.',
+    text: 'Clients who request a time online are added automatically.',
   },
   noMatch: 'No client matches',
   none: { active: 'No active clients', passive: 'No passive clients' },
