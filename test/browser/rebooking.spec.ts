@@ -67,6 +67,21 @@ test('a sick day with six bookings is rebooked in five taps, and its checklist o
   await expect(phone.text('1 of 6 told')).toBeVisible();
 });
 
+test('a client with two moved sessions counts as one client to tell', async ({ clinic, open }) => {
+  const client = await clinic.addClient('Ayla Demir');
+  await clinic.book(client, '09:00');
+  await clinic.book(client, '14:00');
+  const phone = await open(clinic.me);
+  await phone.tap('Block or free time');
+  await phone.tap('Whole day');
+  await phone.tap('Review');
+  await phone.tap(radio(phone, 'Move all'));
+  await phone.tap('Save and move 2');
+  await phone.tap('Finish later');
+
+  await expect(phone.button('1 client still to tell of a change')).toBeVisible();
+});
+
 test('leave keeps, moves and cancels its bookings one by one offline, and Undo takes all of it back', async ({
   clinic,
   open,

@@ -7,13 +7,14 @@ import { Strip } from '../Strip';
 /** The way back to a checklist that was left unfinished. */
 export function RebookLine(): ReactNode {
   const { t } = useTranslation();
-  const count = useChecklistItems().filter(({ told }) => !told).length;
-  if (count === 0) return null;
+  const untoldItems = useChecklistItems().filter(({ told }) => !told);
+  const clientCount = new Set(untoldItems.map(({ client }) => client.id)).size;
+  if (clientCount === 0) return null;
   return (
     <Strip
       tone="warning"
       icon="chatbubble-outline"
-      text={t('checklist.stillToTell', { count })}
+      text={t('checklist.stillToTell', { count: clientCount })}
       onPress={() => router.push('/rebook')}
     />
   );
