@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { nextSessionAfter } from '@/appointments/nextSession';
+import { createUndoIntents } from '@/booking/bookingUndo';
 import { describeRefusal, describeWarning } from '@/lib/describe';
 import { formatMoment } from '@/lib/formatTimes';
 import { dotted } from '@/lib/phrases';
@@ -53,8 +54,9 @@ export function BookAgainSheet({ session, onClose }: StepSheetProps): ReactNode 
   const { appointments: [next] = [], warnings = [] } = outcome?.ok ? outcome.changes : {};
   const when = formatMoment(offer?.start ?? usual, zone);
 
-  function book(): void {
-    if (act(booking, { done: t('tracking.again.booked', { when }) })) onClose();
+  function saveBooking(): void {
+    const done = t('tracking.again.booked', { when });
+    if (act(booking, { done, undo: createUndoIntents })) onClose();
   }
 
   function openForm(): void {
@@ -83,7 +85,7 @@ export function BookAgainSheet({ session, onClose }: StepSheetProps): ReactNode 
               onPress={openForm}
             />
           </Cluster>
-          {next && <Button label={t('tracking.again.book', { when })} onPress={book} />}
+          {next && <Button label={t('tracking.again.book', { when })} onPress={saveBooking} />}
         </>
       }
     >
