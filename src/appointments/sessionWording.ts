@@ -10,16 +10,20 @@ import {
 } from '@hourwell/core';
 import { t } from '@/i18n';
 import { formatDay } from '@/lib/formatDays';
-import { formatMoment, formatRelative } from '@/lib/formatTimes';
+import { formatMoment, formatRelativeInZone } from '@/lib/formatTimes';
 
-export function describeTiming(session: Appointment, now: number): string | undefined {
+export function describeTiming(
+  session: Appointment,
+  now: number,
+  zone: string,
+): string | undefined {
   if (session.status === 'cancelled') return undefined;
   const { start, end } = spanOf(session);
-  if (end <= now) return t('tracking.time.ended', { when: formatRelative(end, now) });
+  if (end <= now) return t('tracking.time.ended', { when: formatRelativeInZone(end, now, zone) });
   if (!holdsTime(session.status)) return undefined;
   return start <= now
-    ? t('tracking.time.running', { when: formatRelative(end, now) })
-    : t('tracking.time.starts', { when: formatRelative(start, now) });
+    ? t('tracking.time.running', { when: formatRelativeInZone(end, now, zone) })
+    : t('tracking.time.starts', { when: formatRelativeInZone(start, now, zone) });
 }
 
 export function describePriceSource(rows: RowReader, session: Appointment): string {
@@ -34,11 +38,11 @@ export function describePriceSource(rows: RowReader, session: Appointment): stri
     : t('tracking.price.special');
 }
 
-/** What helps to decide on a fee: "Came to 14 of the last 16; the last fee was waived". */
+/** What helps to decide on a fee: "Came to 14 of 16 sessions; the last fee was waived". */
 export function describeRecord(rows: RowReader, session: Appointment): string {
   const { attended, due, lastFee } = attendanceOf(rows, session.clientId);
   if (due <= Number(session.status === 'noShow')) return t('tracking.record.first');
-  const record = t('tracking.record.came', { attended, due });
+  const record = t('tracking.record.came', { attended, count: due });
   return lastFee ? t(`tracking.record.${lastFee}`, { record }) : record;
 }
 

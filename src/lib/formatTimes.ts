@@ -1,9 +1,11 @@
-import { DAY_MINUTES, MINUTE_MS, clockAt, dayAt, type Instant } from '@hourwell/core';
+import { DAY_MINUTES, MINUTE_MS, clockAt, dayAt, daysBetween, type Instant } from '@hourwell/core';
 import { t } from '@/i18n';
 import { formatDay, type DayStyle } from './formatDays';
 
 /** As a row stores it, or in epoch milliseconds. */
 type Moment = Instant | number;
+
+const MAX_EXACT_MINUTES = 6 * 60;
 
 function timeOf(moment: Moment): number {
   return typeof moment === 'number' ? moment : Date.parse(moment);
@@ -50,4 +52,24 @@ export function formatRelative(moment: Moment, now: number): string {
   const ahead = timeOf(moment) - now;
   if (Math.abs(ahead) < MINUTE_MS) return t('dates.justNow');
   return t(ahead > 0 ? 'dates.ahead' : 'dates.ago', { span: formatRoughly(ahead) });
+}
+
+/**
+ * Like `formatRelative`, but consistent with the clock and calendar in `zone`: "in 1 h 45" for a
+ * near moment, and "in 7 days" for any time on this weekday next week.
+ */
+export function formatRelativeInZone(moment: Moment, now: number, zone: string): string {
+  const time = timeOf(moment);
+  const minuteCount = Math.abs(Math.floor(time / MINUTE_MS) - Math.floor(now / MINUTE_MS));
+  const dayCount = Math.abs(daysBetween(dayAt(now, zone), dayAt(time, zone)));
+  const key = time > now ? 'dates.ahead' : 'dates.ago';
+  if (dayCount >= 2) return t(key, { span: t('dates.days', { count: dayCount }) });
+  if (minuteCount === 0 || minuteCount > MAX_EXACT_MINUTES) return formatRelative(time, now);
+  return t(key, { span: formatDuration(minuteCount) });
+}
+
+/** "Vancouver time" for America/Vancouver. */
+export function formatZone(zone: string): string {
+  const city = zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return t('dates.zone', { city });
 }

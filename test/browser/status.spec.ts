@@ -39,6 +39,33 @@ test('from the agenda, a session is completed, invoiced and paid in four taps, t
   expect((await clinic.rows()).all('payments')).toMatchObject([{ amount: 70000, method: 'card' }]);
 });
 
+test('Undo removes a session made with Book again', async ({ clinic, open }) => {
+  const session = await clinic.book(await clinic.addClient('Ayla Demir'), '11:00');
+  const countAppointments = async () => (await clinic.rows()).all('appointments').length;
+  const phone = await open(clinic.me, `/appointments/${session.id}`);
+  await phone.tap('More actions');
+  await phone.tap('Book again');
+  await phone.tap('Book Thu 14 Jan, 11:00');
+  await expect.poll(countAppointments).toBe(2);
+
+  await phone.tap('Undo');
+  await expect.poll(countAppointments).toBe(1);
+});
+
+test('a session names its time zone for a practitioner who also works in another', async ({
+  clinic,
+  open,
+  server,
+}) => {
+  const [main, annex] = clinic.file.branches;
+  const branches = [main, { ...annex, timezone: 'America/New_York' }];
+  await server.admin.apply({ ...clinic.file, branches });
+  const session = await clinic.book(await clinic.addClient('Ayla Demir'), '14:00');
+  const phone = await open(clinic.me, `/appointments/${session.id}`);
+
+  await expect(phone.text('Berlin time')).toBeVisible();
+});
+
 test('postponing 10:00–11:00 to 13:30 makes it end at 14:30, and the client can be told', async ({
   clinic,
   open,
@@ -119,7 +146,7 @@ test('a no-show can be undone or waived, and the next fee is decided with that r
   await expect(latestChange(phone)).toContainText(
     /Late cancellation“Illness”You · 7 Jan.*Scheduled → No-show/,
   );
-  await expect(phone.text(/^Came to 1 of the last 3; the last fee was waived$/)).toBeVisible();
+  await expect(phone.text(/^Came to 1 of 3 sessions; the last fee was waived$/)).toBeVisible();
   await phone.tap('Bill no-show');
   await expect(phone.text('€700 owing')).toBeVisible();
 });

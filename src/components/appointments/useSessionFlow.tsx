@@ -1,10 +1,10 @@
-import { followUpOf, type Appointment } from '@hourwell/core';
+import { existing, followUpOf, type Appointment } from '@hourwell/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isBookedAgain } from '@/appointments/nextSession';
 import { hasStarted, invoiceableWith, type Step } from '@/appointments/steps';
-import { formatRelative } from '@/lib/formatTimes';
+import { formatRelativeInZone } from '@/lib/formatTimes';
 import { useServices } from '@/services/services';
 import { useCommands } from '@/stores/useCommands';
 import { useBusiness } from '@/stores/useRows';
@@ -52,9 +52,11 @@ export function useSessionFlow({ leadsOn, onEnd }: FlowOptions = {}): {
   }
 
   async function recordEarly(step: 'complete' | 'noShow', session: Appointment): Promise<void> {
+    const { timezone } = existing(currentRows(), 'branches', session.branchId);
+    const when = formatRelativeInZone(session.start, clock(), timezone);
     const confirmed = await confirm({
       title: t('tracking.early.title'),
-      message: t('tracking.early.message', { when: formatRelative(session.start, clock()) }),
+      message: t('tracking.early.message', { when }),
       confirmLabel: t(`tracking.steps.${step}`),
       cancelLabel: t('tracking.again.notNow'),
     });

@@ -27,6 +27,7 @@ export const dates = {
   hoursAndMinutes: '{{hours}} h {{minutes}}',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
+  zone: '{{city}} time',
   justNow: 'just now',
   ago: '{{span}} ago',
   ahead: 'in {{span}}',

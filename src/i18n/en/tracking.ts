@@ -73,7 +73,8 @@ export const tracking = {
   },
   record: {
     first: 'This is their first session',
-    came: 'Came to {{attended}} of the last {{due}}',
+    came_one: 'Came to {{attended}} of {{count}} session',
+    came_other: 'Came to {{attended}} of {{count}} sessions',
     billed: '{{record}}; the last fee was billed',
     waived: '{{record}}; the last fee was waived',
   },
