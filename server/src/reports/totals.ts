@@ -48,7 +48,9 @@ export function covers(scope: readonly Covered[]): Sql {
         sql`"practitionerId" = ${practitionerId} AND "branchId" = ANY (${branchIds})`,
     );
   const common = sql`"branchId" = ANY (${scope[0]?.branchIds.filter(isCommon) ?? []})`;
-  return sql`"practitionerId" = ANY (${people}) AND (${join([common, ...further], ' OR ')})`;
+  // IS TRUE makes it a filter. As an index condition it would repeat the scan once per branch.
+  const branchFilter = sql`(${join([common, ...further], ' OR ')}) IS TRUE`;
+  return sql`"practitionerId" = ANY (${people}) AND ${branchFilter}`;
 }
 
 type Named = Question & { name: string };
