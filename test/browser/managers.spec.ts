@@ -20,6 +20,18 @@ test('a manager accepts a colleague’s request, and the history names the manag
     .toMatchObject({ by: clinic.manager.id, to: 'scheduled' });
 });
 
+test('a manager’s empty Requests list links to a colleague’s pending requests', async ({
+  clinic,
+  open,
+}) => {
+  await clinic.request('Mina Okafor', '15:00');
+  const phone = await open(clinic.manager, '/requests');
+
+  await phone.tap('1 waiting for Maya Lindqvist');
+
+  await expect(phone.text('Mina Okafor')).toBeVisible();
+});
+
 test('Requests hides a colleague’s request at a branch that the manager lacks', async ({
   clinic,
   open,

@@ -16,6 +16,7 @@ import { Cluster } from '../Cluster';
 import { ListPage } from '../ListPage';
 import { PractitionerPicker } from '../PractitionerPicker';
 import { EmptyState } from '../States';
+import { OtherRequestChips } from './OtherRequestChips';
 
 export function RequestsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -50,6 +51,7 @@ export function RequestsScreen(): ReactNode {
         {practitioners.length > 1 && (
           <Cluster>
             <PractitionerPicker />
+            {requests.length === 0 && <OtherRequestChips />}
           </Cluster>
         )}
       </ListPage>

@@ -167,6 +167,8 @@ export const requests = {
     title: 'No new requests',
     text: 'When a client asks for a time online, it appears here.',
   },
+  forYou: '{{count}} waiting for you',
+  forColleague: '{{count}} waiting for {{name}}',
   asked: 'Asked {{when}}',
   newClient: 'New client',
   acceptAt: 'Accept it for a free time nearby',
