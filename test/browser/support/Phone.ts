@@ -27,9 +27,10 @@ export class Phone extends Finger {
     await this.page.locator('body[data-ready]').waitFor({ timeout: START_TIMEOUT_MS });
   }
 
-  /** Text on show. Screens further down the stack keep theirs in the page, hidden. */
+  /** Visible text, excluding inactive screens and sheets that are still animating out. */
   text(text: string | RegExp) {
-    return this.page.getByText(text).filter({ visible: true });
+    const outsideHiddenSheets = this.page.locator(':not([role="dialog"][aria-hidden="true"] *)');
+    return this.page.getByText(text).and(outsideHiddenSheets).filter({ visible: true });
   }
 
   field(label: string | RegExp) {
