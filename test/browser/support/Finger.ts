@@ -1,4 +1,5 @@
 import type { CDPSession, Locator, Page } from '@playwright/test';
+import { waitForSheet } from './waitForSheet';
 
 export interface Point {
   x: number;
@@ -26,9 +27,10 @@ export class Finger {
   /** A name stands for the button with exactly that name. */
   async tap(target: Target | string | RegExp) {
     this.taps++;
-    if (typeof target === 'string' || target instanceof RegExp) await this.button(target).tap();
-    else if ('x' in target) await this.page.touchscreen.tap(target.x, target.y);
-    else await target.tap();
+    if (typeof target === 'string' || target instanceof RegExp) target = this.button(target);
+    if ('x' in target) return this.page.touchscreen.tap(target.x, target.y);
+    await waitForSheet(target);
+    await target.tap();
   }
 
   button(name: string | RegExp) {
