@@ -20,11 +20,7 @@ test('on a desktop the app has a phone’s width, and the panel plays the bookin
   server,
 }) => {
   const pages = await createPanelSite(server, clinic);
-  const { page } = await open(clinic.me, '/', {
-    ...desktop,
-    pages,
-    state: { pushPermission: 'granted' },
-  });
+  const { page } = await open(clinic.me, '/', { ...desktop, pages });
   const app = page.frameLocator('iframe');
   expect(await app.locator('body').evaluate(() => innerWidth)).toBe(390);
 
@@ -44,8 +40,20 @@ test('on a desktop the app has a phone’s width, and the panel plays the bookin
   await expect
     .poll(async () => (await clinic.rows()).all('businesses')[0].canDeletePayment)
     .toBe(false);
+});
 
-  await page.getByRole('button', { name: 'Course reminder' }).click();
+test('the panel shows a test notification in the app', async ({ clinic, open, server }) => {
+  const phone = await open(clinic.me, '/', {
+    ...desktop,
+    pages: await createPanelSite(server, clinic),
+    state: { pushPermission: 'granted' },
+  });
+  // The panel and the app write the same list, so wait for the app's start-up reminders first.
+  await expect.poll(async () => (await phone.state()).scheduled.length).toBeGreaterThan(0);
+
+  await phone.button('Course reminder').click();
+
+  const app = phone.page.frameLocator('iframe');
   await expect(app.getByRole('region', { name: 'System notification' })).toContainText(
     'Course reminder',
   );
